@@ -1,0 +1,25 @@
+import type { Library } from '@domain/recipes/library';
+
+import type { ExportStorage } from './export-storage';
+import type { FilePicker } from './file-picker';
+import type { KeyValueStorage } from './key-value-storage';
+import type { PdfRenderer } from './pdf-renderer';
+import type { PhotoPicker } from './photo-picker';
+import type { PhotoStorage } from './photo-storage';
+import type { ShareService } from './share-service';
+
+/** The device capabilities that an entry point passes to the app. */
+export interface AppServices {
+  appVersion: string;
+  storage: KeyValueStorage;
+  photoStorage: PhotoStorage;
+  photoPicker: PhotoPicker;
+  exportStorage: ExportStorage;
+  filePicker: FilePicker;
+  pdfRenderer: PdfRenderer;
+  shareService: ShareService;
+  loadLibrary(): Library;
+  generateId(): string;
+  /** Plays the timer chime and vibrates. */
+  playTimerAlert(): void;
+}

@@ -1,0 +1,9 @@
+import type { ExportedFile } from './export-storage';
+
+export interface ShareService {
+  /** Resolves identically whether the user shares or cancels. */
+  shareFile(file: ExportedFile): Promise<void>;
+  shareText(text: string): Promise<void>;
+  /** Copies `file` to a directory that the user picks. Resolves to false on cancellation. */
+  saveToDirectory(file: ExportedFile): Promise<boolean>;
+}
