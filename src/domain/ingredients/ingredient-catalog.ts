@@ -1,0 +1,101 @@
+import type { Ingredient, IngredientCategory } from './ingredient';
+import { getSingularWords, listShortenedForms } from './ingredient-words';
+
+export const INGREDIENT_CATEGORY_LABELS: Record<IngredientCategory, string> = {
+  produce: 'Fruit and vegetables',
+  herbs: 'Herbs and flowers',
+  dairy: 'Milk, dairy and eggs',
+  frozen: 'Frozen',
+  juices: 'Juices',
+  mixers: 'Sodas and mixers',
+  'coffee-and-tea': 'Coffee and tea',
+  sweeteners: 'Sugars and syrups',
+  spices: 'Spices',
+  groceries: 'Groceries',
+  spirits: 'Spirits',
+  liqueurs: 'Liqueurs and bitters',
+  'wine-and-beer': 'Wine and beer',
+  'water-and-ice': 'Water and ice',
+};
+
+// Catalog ids are slugs, which never contain a colon.
+const CUSTOM_ID_PREFIX = 'custom:';
+
+const NAME_WITH_QUALIFIER = /^([^,(]+)([,(])(.+)$/;
+
+export interface IngredientCatalog {
+  ingredients: readonly Ingredient[];
+  ingredientsById: ReadonlyMap<string, Ingredient>;
+  /** Keyed by `getLookupKey` of every name and alias. */
+  ingredientsByLookupKey: ReadonlyMap<string, Ingredient>;
+}
+
+/** The key has no spaces, so that "lemon grass" and "lemongrass" are the same name. */
+function getLookupKey(words: readonly string[]): string {
+  return words.join('');
+}
+
+export function createIngredientCatalog(ingredients: readonly Ingredient[]): IngredientCatalog {
+  const ingredientsById = new Map<string, Ingredient>();
+  const ingredientsByLookupKey = new Map<string, Ingredient>();
+  for (const ingredient of ingredients) {
+    for (const alias of ingredient.aliases) {
+      ingredientsByLookupKey.set(getLookupKey(getSingularWords(alias)), ingredient);
+    }
+  }
+  // Names are added last, so that a name takes precedence over another ingredient's alias.
+  for (const ingredient of ingredients) {
+    ingredientsById.set(ingredient.id, ingredient);
+    ingredientsByLookupKey.set(getLookupKey(getSingularWords(ingredient.name)), ingredient);
+  }
+  return { ingredients, ingredientsById, ingredientsByLookupKey };
+}
+
+function findByLongestForm(catalog: IngredientCatalog, name: string): Ingredient | undefined {
+  return listShortenedForms(getSingularWords(name))
+    .map((words) => catalog.ingredientsByLookupKey.get(getLookupKey(words)))
+    .find((ingredient) => ingredient !== undefined);
+}
+
+/** Reads "rum, dark" and "rum (dark)" as dark rum, and "gin (any brand)" as gin. */
+function findByQualifiedName(catalog: IngredientCatalog, name: string): Ingredient | undefined {
+  const [, noun, separator, qualifier] = NAME_WITH_QUALIFIER.exec(name) ?? [];
+  if (noun === undefined) {
+    return undefined;
+  }
+  const ingredient = findByLongestForm(catalog, `${qualifier} ${noun}`);
+  // Text after a comma can be a second ingredient ("salt, pepper"), so it is never discarded.
+  return ingredient ?? (separator === '(' ? findByLongestForm(catalog, noun) : undefined);
+}
+
+/**
+ * Returns the catalog entry whose name or alias is `name`, in singular or plural, ignoring
+ * descriptors such as "fresh" and "chilled".
+ */
+export function findIngredient(catalog: IngredientCatalog, name: string): Ingredient | undefined {
+  return findByLongestForm(catalog, name) ?? findByQualifiedName(catalog, name);
+}
+
+/**
+ * Returns the catalog id for `name`, or a custom id that all spellings of an unknown name share.
+ * The pantry and the shopping list store these ids, so their format must stay stable.
+ */
+export function resolveIngredientId(catalog: IngredientCatalog, name: string): string {
+  const ingredient = findIngredient(catalog, name);
+  if (ingredient) {
+    return ingredient.id;
+  }
+  const shortestForm = listShortenedForms(getSingularWords(name)).at(-1) ?? [];
+  return CUSTOM_ID_PREFIX + shortestForm.join(' ');
+}
+
+/** Returns the ids of the more general kinds of `id`, nearest first, without `id` itself. */
+export function getAncestorIds(catalog: IngredientCatalog, id: string): string[] {
+  const ancestorIds: string[] = [];
+  let parentId = catalog.ingredientsById.get(id)?.parentId;
+  while (parentId !== undefined && !ancestorIds.includes(parentId)) {
+    ancestorIds.push(parentId);
+    parentId = catalog.ingredientsById.get(parentId)?.parentId;
+  }
+  return ancestorIds;
+}
