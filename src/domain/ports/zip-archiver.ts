@@ -1,0 +1,26 @@
+import type { WriteChunk } from './export-storage';
+
+export interface ZipSource {
+  path: string;
+  readBytes(): Promise<Uint8Array>;
+}
+
+export interface ZipEntry {
+  /** Untrusted, with `/` as the separator. */
+  path: string;
+  /** The declared unpacked size. `extract` never emits more than this. */
+  byteCount: number;
+  /** Streams the content. Rejects with `InvalidBackupError` on a size or checksum mismatch. */
+  extract(writeChunk: WriteChunk): Promise<void>;
+}
+
+/**
+ * Long operations yield to the event loop. An error thrown by a callback stops the operation and
+ * becomes its rejection.
+ */
+export interface ZipArchiver {
+  /** Reads each source only when the output reaches it, so memory use stays constant. */
+  writeArchive(sources: readonly ZipSource[], writeChunk: WriteChunk): Promise<void>;
+  /** Lists the files without unpacking them. Rejects with `InvalidBackupError`. */
+  listEntries(archiveBytes: Uint8Array): Promise<ZipEntry[]>;
+}
