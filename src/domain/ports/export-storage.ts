@@ -17,5 +17,6 @@ export interface ExportStorage {
     mimeType: string,
     writeContent: (writeChunk: WriteChunk) => Promise<void>,
   ): Promise<ExportedFile>;
+  /** Call at launch only: an Android app can still be reading a file after the share sheet closes. */
   removeAllFiles(): Promise<void>;
 }

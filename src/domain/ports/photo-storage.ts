@@ -1,3 +1,8 @@
+/** The maximum length of a stored photo's long edge, in pixels. */
+export const MAX_PHOTO_EDGE_LENGTH = 1600;
+
+export const PHOTO_JPEG_QUALITY = 0.8;
+
 export interface ImageSize {
   width: number;
   height: number;
@@ -5,7 +10,10 @@ export interface ImageSize {
 
 /** The private photo directory. Writes reject with `StorageFullError` when the disk is full. */
 export interface PhotoStorage {
-  /** Stores the image at `sourceUri` as an upright, size-limited JPEG and returns its size. */
+  /**
+   * Stores the image at `sourceUri` as an upright, size-limited JPEG and returns its size.
+   * A temporary URI from `PhotoPicker` is invalid after a successful import.
+   */
   importImage(sourceUri: string, fileName: string): Promise<ImageSize>;
   getUri(fileName: string): string;
   /** Resolves to null when the file does not exist. */
