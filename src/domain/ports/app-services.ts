@@ -7,6 +7,7 @@ import type { PdfRenderer } from './pdf-renderer';
 import type { PhotoPicker } from './photo-picker';
 import type { PhotoStorage } from './photo-storage';
 import type { ShareService } from './share-service';
+import type { ZipArchiver } from './zip-archiver';
 
 /** The device capabilities that an entry point passes to the app. */
 export interface AppServices {
@@ -18,6 +19,7 @@ export interface AppServices {
   filePicker: FilePicker;
   pdfRenderer: PdfRenderer;
   shareService: ShareService;
+  zipArchiver: ZipArchiver;
   loadLibrary(): Library;
   generateId(): string;
   /** Plays the timer chime and vibrates. */
