@@ -28,6 +28,7 @@ export interface IngredientCatalog {
   ingredientsById: ReadonlyMap<string, Ingredient>;
   /** Keyed by `getLookupKey` of every name and alias. */
   ingredientsByLookupKey: ReadonlyMap<string, Ingredient>;
+  childrenByParentId: ReadonlyMap<string, readonly Ingredient[]>;
 }
 
 /** The key has no spaces, so that "lemon grass" and "lemongrass" are the same name. */
@@ -35,8 +36,7 @@ function getLookupKey(words: readonly string[]): string {
   return words.join('');
 }
 
-export function createIngredientCatalog(ingredients: readonly Ingredient[]): IngredientCatalog {
-  const ingredientsById = new Map<string, Ingredient>();
+function indexByLookupKey(ingredients: readonly Ingredient[]): Map<string, Ingredient> {
   const ingredientsByLookupKey = new Map<string, Ingredient>();
   for (const ingredient of ingredients) {
     for (const alias of ingredient.aliases) {
@@ -45,10 +45,29 @@ export function createIngredientCatalog(ingredients: readonly Ingredient[]): Ing
   }
   // Names are added last, so that a name takes precedence over another ingredient's alias.
   for (const ingredient of ingredients) {
-    ingredientsById.set(ingredient.id, ingredient);
     ingredientsByLookupKey.set(getLookupKey(getSingularWords(ingredient.name)), ingredient);
   }
-  return { ingredients, ingredientsById, ingredientsByLookupKey };
+  return ingredientsByLookupKey;
+}
+
+function groupByParentId(ingredients: readonly Ingredient[]): Map<string, Ingredient[]> {
+  const childrenByParentId = new Map<string, Ingredient[]>();
+  for (const ingredient of ingredients) {
+    if (ingredient.parentId !== undefined) {
+      const siblings = childrenByParentId.get(ingredient.parentId) ?? [];
+      childrenByParentId.set(ingredient.parentId, [...siblings, ingredient]);
+    }
+  }
+  return childrenByParentId;
+}
+
+export function createIngredientCatalog(ingredients: readonly Ingredient[]): IngredientCatalog {
+  return {
+    ingredients,
+    ingredientsById: new Map(ingredients.map((ingredient) => [ingredient.id, ingredient])),
+    ingredientsByLookupKey: indexByLookupKey(ingredients),
+    childrenByParentId: groupByParentId(ingredients),
+  };
 }
 
 function findByLongestForm(catalog: IngredientCatalog, name: string): Ingredient | undefined {
@@ -98,4 +117,13 @@ export function getAncestorIds(catalog: IngredientCatalog, id: string): string[]
     parentId = catalog.ingredientsById.get(parentId)?.parentId;
   }
   return ancestorIds;
+}
+
+/** Returns the catalog name of `id`, or the normalized name that a custom id was derived from. */
+export function getIngredientName(catalog: IngredientCatalog, id: string): string {
+  return catalog.ingredientsById.get(id)?.name ?? id.replace(CUSTOM_ID_PREFIX, '');
+}
+
+export function isWaterOrIce(catalog: IngredientCatalog, id: string): boolean {
+  return catalog.ingredientsById.get(id)?.ingredientCategory === 'water-and-ice';
 }

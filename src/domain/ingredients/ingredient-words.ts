@@ -31,3 +31,11 @@ export function listShortenedForms(words: readonly string[]): (readonly string[]
   }
   return [words];
 }
+
+/**
+ * Returns the singular words of `name` with a space before and after each, so that one such key
+ * includes another only as whole words.
+ */
+export function getWordsKey(name: string): string {
+  return ` ${getSingularWords(name).join(' ')} `;
+}

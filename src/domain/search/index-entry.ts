@@ -1,32 +1,37 @@
 import {
+  isWaterOrIce,
   resolveIngredientId,
   type IngredientCatalog,
 } from '@domain/ingredients/ingredient-catalog';
-import { getSingularWords } from '@domain/ingredients/ingredient-words';
+import { getWordsKey } from '@domain/ingredients/ingredient-words';
 import { isPersonalRecipe, type Recipe } from '@domain/recipes/recipe';
 import { compareText } from '@domain/text/compare-text';
 import { normalizeText } from '@domain/text/normalize-text';
 
+import { createNameKeys, type NameKeys } from './name-search';
+
 /** One distinct ingredient name, shared by every ingredient line that has this exact spelling. */
 export interface IndexedIngredient {
-  /** The index into `RecipeIndex.ingredients` and `RecipeIndex.lineCounts`. */
+  /** The index into `RecipeIndex.ingredients` and into any array that is mapped from it. */
   ordinal: number;
   name: string;
   nameKey: string;
-  /** The singular words of `name`, with a space before and after each. */
   wordsKey: string;
   /** The result of `resolveIngredientId`. */
   id: string;
+  isWaterOrIce: boolean;
 }
 
-export interface IndexEntry {
+export interface IndexEntry extends NameKeys {
   recipe: Recipe;
-  /** `normalizeText(recipe.name)`, which is the A-Z sort key. */
-  nameKey: string;
-  /** The normalized name and aliases. */
-  searchKeys: readonly string[];
   /** One element per line of `recipe.ingredients`, in the same order. */
   ingredients: readonly IndexedIngredient[];
+  /** `ingredients` without optional lines, water and ice. */
+  requiredIngredients: readonly IndexedIngredient[];
+}
+
+export function getRecipeAliases(recipe: Recipe): readonly string[] {
+  return isPersonalRecipe(recipe) ? [] : recipe.aliases;
 }
 
 export function createIndexedIngredient(
@@ -34,12 +39,14 @@ export function createIndexedIngredient(
   name: string,
   ordinal: number,
 ): IndexedIngredient {
+  const id = resolveIngredientId(catalog, name);
   return {
     ordinal,
     name,
     nameKey: normalizeText(name),
-    wordsKey: ` ${getSingularWords(name).join(' ')} `,
-    id: resolveIngredientId(catalog, name),
+    wordsKey: getWordsKey(name),
+    id,
+    isWaterOrIce: isWaterOrIce(catalog, id),
   };
 }
 
@@ -47,9 +54,12 @@ export function createIndexEntry(
   recipe: Recipe,
   ingredients: readonly IndexedIngredient[],
 ): IndexEntry {
-  const nameKey = normalizeText(recipe.name);
-  const aliases = isPersonalRecipe(recipe) ? [] : recipe.aliases;
-  return { recipe, nameKey, searchKeys: [nameKey, ...aliases.map(normalizeText)], ingredients };
+  const { nameKey, aliasKeys, searchText } = createNameKeys(recipe.name, getRecipeAliases(recipe));
+  const requiredIngredients = ingredients.filter(
+    (ingredient, lineIndex) =>
+      !ingredient.isWaterOrIce && !recipe.ingredients[lineIndex]?.isOptional,
+  );
+  return { recipe, nameKey, aliasKeys, searchText, ingredients, requiredIngredients };
 }
 
 export function compareEntries(a: IndexEntry, b: IndexEntry): number {

@@ -47,3 +47,9 @@ export function normalizeText(text: string): string {
     .replace(/[\s-]+/g, ' ')
     .trim();
 }
+
+/** Returns the words of `normalizeText(text)`, which are none for blank text. */
+export function getNormalizedWords(text: string): string[] {
+  const key = normalizeText(text);
+  return key === '' ? [] : key.split(' ');
+}
