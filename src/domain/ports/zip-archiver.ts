@@ -19,7 +19,7 @@ export interface ZipEntry {
  * becomes its rejection.
  */
 export interface ZipArchiver {
-  /** Reads each source only when the output reaches it, so memory use stays constant. */
+  /** Stores each source uncompressed, and reads it only when the output reaches it. */
   writeArchive(sources: readonly ZipSource[], writeChunk: WriteChunk): Promise<void>;
   /** Lists the files without unpacking them. Rejects with `InvalidBackupError`. */
   listEntries(archiveBytes: Uint8Array): Promise<ZipEntry[]>;

@@ -1,0 +1,70 @@
+import type { PersonalRecipe } from '@domain/recipes/recipe';
+import { isLatestVersion } from '@domain/user-data/recipe-version';
+import { removeDuplicateRecords } from '@domain/user-data/record-lists';
+import type { UserData, UserDataChange } from '@domain/user-data/user-data';
+
+import type { BackupData } from './backup-format';
+
+export type RestoreMode = 'replace' | 'merge';
+
+/** Whether a restore stores the backup's version of `recipe`, and therefore needs its photos. */
+export function isRecipeRestored(
+  userData: UserData,
+  recipe: PersonalRecipe,
+  mode: RestoreMode,
+): boolean {
+  return mode === 'replace' || isLatestVersion(recipe, userData.recipesById.get(recipe.id));
+}
+
+export function deriveRestoreChange(
+  userData: UserData,
+  backupData: BackupData,
+  mode: RestoreMode,
+): UserDataChange {
+  return mode === 'replace'
+    ? deriveReplacement(userData, backupData)
+    : deriveMerge(userData, backupData);
+}
+
+function deriveReplacement(
+  userData: UserData,
+  { recipes, ...records }: BackupData,
+): UserDataChange {
+  const restoredIds = new Set(recipes.map((recipe) => recipe.id));
+  const deletedRecipeIds = [...userData.recipesById.keys()].filter((id) => !restoredIds.has(id));
+  return { ...records, savedRecipes: recipes, deletedRecipeIds };
+}
+
+function deriveMerge(userData: UserData, backupData: BackupData): UserDataChange {
+  const recipesById = new Map(userData.recipesById);
+  for (const recipe of backupData.recipes) {
+    const deviceRecipe = recipesById.get(recipe.id);
+    recipesById.set(recipe.id, deviceRecipe ? mergeRecipe(deviceRecipe, recipe) : recipe);
+  }
+  const recipes = [...recipesById.values()];
+  const collections = removeDuplicateRecords([...userData.collections, ...backupData.collections]);
+  const sampleLoaded = [...recipes, ...collections].some((record) => record.isSample);
+  const { settings } = userData;
+
+  return {
+    savedRecipes: recipes.filter((recipe) => recipe !== userData.recipesById.get(recipe.id)),
+    collections,
+    favorites: removeDuplicateRecords([...userData.favorites, ...backupData.favorites]),
+    pantry: removeDuplicateRecords([...userData.pantry, ...backupData.pantry]),
+    shoppingList: removeDuplicateRecords([...userData.shoppingList, ...backupData.shoppingList]),
+    settings: sampleLoaded === settings.sampleLoaded ? settings : { ...settings, sampleLoaded },
+  };
+}
+
+/** Returns `deviceRecipe` itself when `backupRecipe` contributes nothing. */
+function mergeRecipe(deviceRecipe: PersonalRecipe, backupRecipe: PersonalRecipe): PersonalRecipe {
+  const isBackupLater = isLatestVersion(backupRecipe, deviceRecipe);
+  const addedIds = backupRecipe.collectionIds.filter(
+    (id) => !deviceRecipe.collectionIds.includes(id),
+  );
+  if (!isBackupLater && addedIds.length === 0) {
+    return deviceRecipe;
+  }
+  const collectionIds = [...deviceRecipe.collectionIds, ...addedIds];
+  return { ...(isBackupLater ? backupRecipe : deviceRecipe), collectionIds };
+}
