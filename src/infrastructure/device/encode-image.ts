@@ -18,6 +18,8 @@ interface EncodedImage extends ImageSize {
   base64: string;
 }
 
+let queueTail: Promise<unknown> = Promise.resolve();
+
 async function limitLongEdge(context: ImageManipulatorContext): Promise<void> {
   // Only a rendered image has the upright size. The picker can report 0 or the unrotated size.
   const image = await context.renderAsync();
@@ -52,8 +54,7 @@ async function renderBase64(
   }
 }
 
-/** Re-encodes the image at `sourceUri` upright and size-limited, without its EXIF and GPS data. */
-export async function encodeImage(sourceUri: string, format: SaveFormat): Promise<EncodedImage> {
+async function manipulateImage(sourceUri: string, format: SaveFormat): Promise<EncodedImage> {
   const context = ImageManipulator.manipulate(sourceUri);
   try {
     await limitLongEdge(context);
@@ -62,4 +63,14 @@ export async function encodeImage(sourceUri: string, format: SaveFormat): Promis
     // The decoded bitmap otherwise stays in native memory until garbage collection.
     context.release();
   }
+}
+
+/**
+ * Re-encodes the image at `sourceUri` upright and size-limited, without its EXIF and GPS data.
+ * Calls run one at a time, because a decoded 48-megapixel photo takes 192 MB.
+ */
+export function encodeImage(sourceUri: string, format: SaveFormat): Promise<EncodedImage> {
+  const encoding = queueTail.then(() => manipulateImage(sourceUri, format));
+  queueTail = Promise.allSettled([encoding]);
+  return encoding;
 }
