@@ -1,0 +1,32 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { AppServices } from '@domain/ports/app-services';
+import { loadLibrary } from '@infrastructure/device/load-library';
+import { playTimerAlert } from '@infrastructure/device/timer-alert';
+import { jszipArchiver } from '@infrastructure/zip/jszip-archiver';
+
+import { version } from '../../package.json';
+import { browserExportStorage } from './browser-export-storage';
+import { browserFilePicker } from './browser-file-picker';
+import { browserKeyValueStorage } from './browser-key-value-storage';
+import { browserPdfRenderer } from './browser-pdf-renderer';
+import { browserPhotoPicker } from './browser-photo-picker';
+import { openBrowserPhotoStorage } from './browser-photo-storage';
+import { browserShareService } from './browser-share-service';
+
+export async function createBrowserServices(): Promise<AppServices> {
+  return {
+    appVersion: version,
+    storage: browserKeyValueStorage,
+    photoStorage: await openBrowserPhotoStorage(),
+    photoPicker: browserPhotoPicker,
+    exportStorage: browserExportStorage,
+    filePicker: browserFilePicker,
+    pdfRenderer: browserPdfRenderer,
+    shareService: browserShareService,
+    zipArchiver: jszipArchiver,
+    loadLibrary,
+    generateId: randomUUID,
+    playTimerAlert,
+  };
+}

@@ -1,0 +1,9 @@
+import { loadLibrary } from './load-library';
+
+test('combines the bundled recipe and ingredient files', () => {
+  const { updatedAt, recipes, ingredients } = loadLibrary();
+
+  expect(Date.parse(updatedAt)).not.toBeNaN();
+  expect(recipes).toBeInstanceOf(Array);
+  expect(ingredients[0]).toHaveProperty('ingredientCategory');
+});
