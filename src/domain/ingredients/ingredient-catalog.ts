@@ -21,6 +21,8 @@ export const INGREDIENT_CATEGORY_LABELS: Record<IngredientCategory, string> = {
 // Catalog ids are slugs, which never contain a colon.
 const CUSTOM_ID_PREFIX = 'custom:';
 
+const MAX_MENTION_WORD_COUNT = 4;
+
 const NAME_WITH_QUALIFIER = /^([^,(]+)([,(])(.+)$/;
 
 export interface IngredientCatalog {
@@ -108,6 +110,22 @@ export function resolveIngredientId(catalog: IngredientCatalog, name: string): s
   return CUSTOM_ID_PREFIX + shortestForm.join(' ');
 }
 
+/** Returns the id of every catalog entry that a run of words in `name` names. */
+export function listMentionedIds(catalog: IngredientCatalog, name: string): string[] {
+  const words = getSingularWords(name);
+  const mentionedIds: string[] = [];
+  for (let start = 0; start < words.length; start += 1) {
+    const maxEnd = Math.min(start + MAX_MENTION_WORD_COUNT, words.length);
+    for (let end = start + 1; end <= maxEnd; end += 1) {
+      const ingredient = catalog.ingredientsByLookupKey.get(getLookupKey(words.slice(start, end)));
+      if (ingredient) {
+        mentionedIds.push(ingredient.id);
+      }
+    }
+  }
+  return mentionedIds;
+}
+
 /** Returns the ids of the more general kinds of `id`, nearest first, without `id` itself. */
 export function getAncestorIds(catalog: IngredientCatalog, id: string): string[] {
   const ancestorIds: string[] = [];
@@ -119,9 +137,9 @@ export function getAncestorIds(catalog: IngredientCatalog, id: string): string[]
   return ancestorIds;
 }
 
-/** Returns the catalog name of `id`, or the normalized name that a custom id was derived from. */
-export function getIngredientName(catalog: IngredientCatalog, id: string): string {
-  return catalog.ingredientsById.get(id)?.name ?? id.replace(CUSTOM_ID_PREFIX, '');
+/** Returns the normalized name that the custom id `id` was derived from. */
+export function getNameFromId(id: string): string {
+  return id.replace(CUSTOM_ID_PREFIX, '');
 }
 
 export function isWaterOrIce(catalog: IngredientCatalog, id: string): boolean {

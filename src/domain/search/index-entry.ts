@@ -1,5 +1,7 @@
 import {
+  getAncestorIds,
   isWaterOrIce,
+  listMentionedIds,
   resolveIngredientId,
   type IngredientCatalog,
 } from '@domain/ingredients/ingredient-catalog';
@@ -19,6 +21,8 @@ export interface IndexedIngredient {
   wordsKey: string;
   /** The result of `resolveIngredientId`. */
   id: string;
+  /** The catalog ids that this is a kind of: bourbon and whiskey, also for "Dad's bourbon". */
+  kindIds: readonly string[];
   isWaterOrIce: boolean;
 }
 
@@ -40,12 +44,14 @@ export function createIndexedIngredient(
   ordinal: number,
 ): IndexedIngredient {
   const id = resolveIngredientId(catalog, name);
+  const catalogIds = catalog.ingredientsById.has(id) ? [id] : listMentionedIds(catalog, name);
   return {
     ordinal,
     name,
     nameKey: normalizeText(name),
     wordsKey: getWordsKey(name),
     id,
+    kindIds: catalogIds.concat(...catalogIds.map((item) => getAncestorIds(catalog, item))),
     isWaterOrIce: isWaterOrIce(catalog, id),
   };
 }

@@ -1,5 +1,6 @@
 import type { IndexedIngredient, IndexEntry } from './index-entry';
 import type { IngredientTerm } from './ingredient-terms';
+import { getEntryIndexes } from './ingredient-usage';
 import type { RecipeIndex } from './recipe-index';
 import { sortByRank } from './sort-by-rank';
 
@@ -12,17 +13,28 @@ export function searchByIngredients(
     return index.entries;
   }
 
-  let matchingEntries = index.entries;
-  let isExtra = index.ingredients.map(() => true);
-  for (const term of terms) {
-    // A term is tested once per distinct name. Each line then costs one array access.
-    const isMatch = index.ingredients.map(term.matchesIngredient);
-    const matchesLine = ({ ordinal }: IndexedIngredient): boolean => isMatch[ordinal] === true;
-    matchingEntries = matchingEntries.filter((entry) => entry.ingredients.some(matchesLine));
-    isExtra = isExtra.map((wasExtra, ordinal) => wasExtra && !isMatch[ordinal]);
-  }
+  // Both arrays are parallel to index.entries. A term count stops at the first unmatched term.
+  const matchedTermCounts = new Uint32Array(index.entries.length);
+  const matchedLineCounts = new Uint32Array(index.entries.length);
+  const countedIngredients = new Set<IndexedIngredient>();
 
-  const countExtra = (count: number, { ordinal }: IndexedIngredient): number =>
-    isExtra[ordinal] ? count + 1 : count;
-  return sortByRank(matchingEntries, (entry) => entry.ingredients.reduce(countExtra, 0));
+  terms.forEach((term, termIndex) => {
+    for (const ingredient of index.ingredients.filter(term.matchesIngredient)) {
+      // A line that matches two terms is still one line.
+      const lineIncrement = countedIngredients.has(ingredient) ? 0 : 1;
+      countedIngredients.add(ingredient);
+      getEntryIndexes(index, ingredient.ordinal).forEach((entryIndex) => {
+        matchedLineCounts[entryIndex] = (matchedLineCounts[entryIndex] ?? 0) + lineIncrement;
+        if (matchedTermCounts[entryIndex] === termIndex) {
+          matchedTermCounts[entryIndex] = termIndex + 1;
+        }
+      });
+    }
+  });
+
+  return sortByRank(index.entries, (entry, entryIndex) =>
+    matchedTermCounts[entryIndex] === terms.length
+      ? entry.ingredients.length - (matchedLineCounts[entryIndex] ?? 0)
+      : null,
+  );
 }

@@ -1,4 +1,3 @@
-import type { Ingredient } from '@domain/ingredients/ingredient';
 import { findIngredient, type IngredientCatalog } from '@domain/ingredients/ingredient-catalog';
 import { getWordsKey } from '@domain/ingredients/ingredient-words';
 import { normalizeText } from '@domain/text/normalize-text';
@@ -22,12 +21,6 @@ function createSubstringMatcher(text: string): IngredientMatcher {
     nameKey.includes(textKey) || (hasWords && wordsKey.includes(singularKey));
 }
 
-/** Returns `ingredient` and all of its more specific kinds. */
-function listKinds(catalog: IngredientCatalog, ingredient: Ingredient): Ingredient[] {
-  const children = catalog.childrenByParentId.get(ingredient.id) ?? [];
-  return [ingredient, ...children.flatMap((child) => listKinds(catalog, child))];
-}
-
 function createChipMatcher(catalog: IngredientCatalog, chip: string): IngredientMatcher {
   const ingredient = findIngredient(catalog, chip);
   if (!ingredient) {
@@ -35,18 +28,10 @@ function createChipMatcher(catalog: IngredientCatalog, chip: string): Ingredient
   }
   const chipKey = getWordsKey(chip);
   const ingredientKey = getWordsKey(ingredient.name);
-  const kinds = listKinds(catalog, ingredient);
-  const kindIds = new Set(kinds.map((kind) => kind.id));
-  const kindKeys = kinds.flatMap((kind) => [kind.name, ...kind.aliases]).map(getWordsKey);
-
-  return ({ id, wordsKey }) => {
-    if (kindIds.has(id) || wordsKey.includes(chipKey) || wordsKey.includes(ingredientKey)) {
-      return true;
-    }
-    // Aliases and kinds are searched only in names that the catalog lacks, so that whiskey finds
-    // "Dad's bourbon" and not the catalog's Scotch bonnet.
-    return !catalog.ingredientsById.has(id) && kindKeys.some((key) => wordsKey.includes(key));
-  };
+  return ({ kindIds, wordsKey }) =>
+    kindIds.includes(ingredient.id) ||
+    wordsKey.includes(chipKey) ||
+    wordsKey.includes(ingredientKey);
 }
 
 /** Returns one term per chip, and one for the text in the field unless it is blank. */

@@ -1,10 +1,12 @@
 import {
+  getNameFromId,
   resolveIngredientId,
   type IngredientCatalog,
 } from '@domain/ingredients/ingredient-catalog';
 import { getWordsKey } from '@domain/ingredients/ingredient-words';
 import { compareText } from '@domain/text/compare-text';
 
+import { getEntryIndexes } from './ingredient-usage';
 import { memoizeByReference } from './memoize-by-reference';
 import { createNameKeys, searchByName, type NameKeys } from './name-search';
 import type { RecipeIndex } from './recipe-index';
@@ -30,8 +32,9 @@ const listCatalogIngredients = memoizeByReference((catalog: IngredientCatalog) =
 
 function listCustomIngredients(index: RecipeIndex): KnownIngredient[] {
   const ingredientsById = new Map<string, KnownIngredient>();
-  for (const { id, name, ordinal } of index.ingredients) {
-    const isUsed = index.lineCounts[ordinal] !== 0;
+  for (const ingredient of index.ingredients) {
+    const { id, name } = ingredient;
+    const isUsed = getEntryIndexes(index, ingredient.ordinal).length > 0;
     if (isUsed && !index.catalog.ingredientsById.has(id) && !ingredientsById.has(id)) {
       ingredientsById.set(id, createKnownIngredient(id, name));
     }
@@ -64,4 +67,10 @@ export function searchKnownIngredients(
     ...ingredients.filter(({ searchText }) => `${searchText} `.includes(singularText.trimStart())),
   ]);
   return [...matches];
+}
+
+/** Returns the catalog name of `id`, or the spelling in a recipe if `id` is a custom id. */
+export function getKnownIngredientName({ catalog, ingredients }: RecipeIndex, id: string): string {
+  const ingredient = catalog.ingredientsById.get(id) ?? ingredients.find((item) => item.id === id);
+  return ingredient?.name ?? getNameFromId(id);
 }

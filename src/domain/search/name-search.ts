@@ -35,7 +35,18 @@ export function createNameKeys(name: string, aliases: readonly string[]): NameKe
   for (const alias of aliases) {
     aliasKeys.push(normalizeText(alias), ...listSpellingKeys(alias));
   }
-  return { nameKey, aliasKeys, searchText: ['', nameKey].concat(aliasKeys).join(' ') };
+  return { nameKey, aliasKeys, searchText: ` ${nameKey} ${aliasKeys.join(' ')}` };
+}
+
+/** Returns a predicate for texts that include all of `substrings`. */
+function createSubstringTest(substrings: readonly string[]): (text: string) => boolean {
+  const [firstSubstring = '', ...otherSubstrings] = substrings;
+  if (otherSubstrings.length === 0) {
+    return (text) => text.includes(firstSubstring);
+  }
+  // Chained predicates avoid the closure that `every` would allocate for each text.
+  const hasOtherSubstrings = createSubstringTest(otherSubstrings);
+  return (text) => text.includes(firstSubstring) && hasOtherSubstrings(text);
 }
 
 /**
@@ -51,23 +62,22 @@ export function searchByName<Item extends NameKeys>(
     return items;
   }
   const words = queryKey.split(' ');
-  const wordPrefixes = words.map((word) => ` ${word}`);
+  const hasWords = createSubstringTest(words);
+  const hasWordPrefixes = createSubstringTest(words.map((word) => ` ${word}`));
 
-  let matchingItems = items;
-  for (const word of words) {
-    matchingItems = matchingItems.filter((item) => item.searchText.includes(word));
-  }
-
-  return sortByRank(matchingItems, ({ nameKey, aliasKeys, searchText }) => {
-    if (!wordPrefixes.every((wordPrefix) => searchText.includes(wordPrefix))) {
+  return sortByRank(items, (item) => {
+    if (!hasWords(item.searchText)) {
+      return null;
+    }
+    if (!hasWordPrefixes(item.searchText)) {
       return RANKS.substring;
     }
-    if (nameKey === queryKey) {
+    if (item.nameKey === queryKey) {
       return RANKS.exactName;
     }
-    if (aliasKeys.includes(queryKey)) {
+    if (item.aliasKeys.includes(queryKey)) {
       return RANKS.exactAlias;
     }
-    return nameKey.startsWith(queryKey) ? RANKS.namePrefix : RANKS.wordPrefix;
+    return item.nameKey.startsWith(queryKey) ? RANKS.namePrefix : RANKS.wordPrefix;
   });
 }

@@ -19,24 +19,38 @@ export interface RecipeIndex {
   entriesById: ReadonlyMap<string, IndexEntry>;
   /** Every ingredient name seen since the build. Append-only, so that ordinals stay valid. */
   ingredients: readonly IndexedIngredient[];
-  /** The number of ingredient lines in `entries` that use each of `ingredients`. */
-  lineCounts: readonly number[];
 }
 
-/** Merges two sorted arrays in linear time. `sort` on Hermes does not exploit sorted runs. */
-function mergeEntries(left: readonly IndexEntry[], right: readonly IndexEntry[]): IndexEntry[] {
-  const mergedEntries: IndexEntry[] = [];
-  let rightIndex = 0;
-  for (const leftEntry of left) {
-    let rightEntry = right[rightIndex];
-    while (rightEntry && compareEntries(rightEntry, leftEntry) < 0) {
-      mergedEntries.push(rightEntry);
-      rightIndex += 1;
-      rightEntry = right[rightIndex];
+/** Up to this many entries, binary insertion is cheaper than sorting all entries again. */
+const MAX_INSERTION_COUNT = 100;
+
+function findInsertionIndex(entries: readonly IndexEntry[], entry: IndexEntry): number {
+  let low = 0;
+  let high = entries.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    const middleEntry = entries[middle];
+    if (middleEntry && compareEntries(middleEntry, entry) < 0) {
+      low = middle + 1;
+    } else {
+      high = middle;
     }
-    mergedEntries.push(leftEntry);
   }
-  return mergedEntries.concat(right.slice(rightIndex));
+  return low;
+}
+
+function insertEntries(
+  sortedEntries: readonly IndexEntry[],
+  addedEntries: readonly IndexEntry[],
+): IndexEntry[] {
+  if (addedEntries.length > MAX_INSERTION_COUNT) {
+    return sortedEntries.concat(addedEntries).sort(compareEntries);
+  }
+  const entries = sortedEntries.slice();
+  for (const entry of addedEntries) {
+    entries.splice(findInsertionIndex(entries, entry), 0, entry);
+  }
+  return entries;
 }
 
 export function buildRecipeIndex(
@@ -48,7 +62,6 @@ export function buildRecipeIndex(
     entries: [],
     entriesById: new Map(),
     ingredients: [],
-    lineCounts: [],
   };
   return updateRecipeIndex(emptyIndex, recipes, []);
 }
@@ -64,15 +77,13 @@ export function updateRecipeIndex(
 ): RecipeIndex {
   const entriesById = new Map(index.entriesById);
   const ingredientsByName = new Map(index.ingredients.map((item) => [item.name, item]));
-  const lineCounts = index.lineCounts.slice();
 
-  function addLine({ name }: IngredientLine): IndexedIngredient {
+  function internIngredient({ name }: IngredientLine): IndexedIngredient {
     let ingredient = ingredientsByName.get(name);
     if (!ingredient) {
       ingredient = createIndexedIngredient(index.catalog, name, ingredientsByName.size);
       ingredientsByName.set(name, ingredient);
     }
-    lineCounts[ingredient.ordinal] = (lineCounts[ingredient.ordinal] ?? 0) + 1;
     return ingredient;
   }
 
@@ -82,15 +93,12 @@ export function updateRecipeIndex(
     if (entry) {
       entriesById.delete(id);
       removedEntries.add(entry);
-      for (const { ordinal } of entry.ingredients) {
-        lineCounts[ordinal] = (lineCounts[ordinal] ?? 0) - 1;
-      }
     }
   }
 
-  const addedEntries = savedRecipes
-    .map((recipe) => createIndexEntry(recipe, recipe.ingredients.map(addLine)))
-    .sort(compareEntries);
+  const addedEntries = savedRecipes.map((recipe) =>
+    createIndexEntry(recipe, recipe.ingredients.map(internIngredient)),
+  );
   for (const entry of addedEntries) {
     entriesById.set(entry.recipe.id, entry);
   }
@@ -98,9 +106,8 @@ export function updateRecipeIndex(
   const keptEntries = index.entries.filter((entry) => !removedEntries.has(entry));
   return {
     catalog: index.catalog,
-    entries: mergeEntries(keptEntries, addedEntries),
+    entries: insertEntries(keptEntries, addedEntries),
     entriesById,
     ingredients: [...ingredientsByName.values()],
-    lineCounts,
   };
 }

@@ -4,11 +4,11 @@
  */
 export function sortByRank<Item>(
   items: readonly Item[],
-  getRank: (item: Item) => number | null,
+  getRank: (item: Item, index: number) => number | null,
 ): Item[] {
   const buckets: Item[][] = [];
-  items.forEach((item) => {
-    const rank = getRank(item);
+  items.forEach((item, index) => {
+    const rank = getRank(item, index);
     if (rank !== null) {
       (buckets[rank] ??= []).push(item);
     }

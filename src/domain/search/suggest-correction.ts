@@ -2,6 +2,7 @@ import { findClosestText } from '@domain/text/find-closest-text';
 import { getNormalizedWords } from '@domain/text/normalize-text';
 
 import type { IndexEntry } from './index-entry';
+import { memoizeByReference } from './memoize-by-reference';
 import { searchByName } from './name-search';
 import { filterEntries } from './recipe-filters';
 import type { RecipeIndex } from './recipe-index';
@@ -18,12 +19,16 @@ function splitJoinedWords(word: string, knownWords: ReadonlySet<string>): string
   return undefined;
 }
 
-function correctWord(entries: readonly IndexEntry[], word: string): string | undefined {
+const getVocabulary = memoizeByReference((entries: readonly IndexEntry[]) => {
   const combinedText = entries.map((entry) => entry.searchText).join('');
-  if (combinedText.includes(word)) {
+  return new Set(combinedText.split(' '));
+});
+
+function correctWord(entries: readonly IndexEntry[], word: string): string | undefined {
+  const knownWords = getVocabulary(entries);
+  if ([...knownWords].some((knownWord) => knownWord.includes(word))) {
     return word;
   }
-  const knownWords = new Set(combinedText.split(' '));
   return splitJoinedWords(word, knownWords) ?? findClosestText(word, knownWords);
 }
 

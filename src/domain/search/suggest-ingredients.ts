@@ -5,7 +5,7 @@ import { normalizeText } from '@domain/text/normalize-text';
 import type { IndexedIngredient } from './index-entry';
 import { searchByIngredients } from './ingredient-search';
 import { createIngredientTerms } from './ingredient-terms';
-import { getUseCount } from './ingredient-use-counts';
+import { getUseCount } from './ingredient-usage';
 import {
   listKnownIngredients,
   searchKnownIngredients,

@@ -2,6 +2,7 @@ import removeAccents from 'remove-accents';
 
 const NORMALIZED_ASCII = /^[a-z0-9]+(?: [a-z0-9]+)*$/;
 const NON_ASCII_RUN = /[^ -~]+/g;
+const MAX_CACHED_RUN_LENGTH = 2;
 
 // Only the marks that writers treat as optional: Latin, Greek and Cyrillic accents, and Hebrew and
 // Arabic vowel points. In Devanagari, Thai and kana, a mark makes a different letter.
@@ -29,9 +30,21 @@ function foldNonAscii(text: string): string {
     .replace(TYPOGRAPHIC_HYPHENS, '-');
 }
 
+const foldedRuns = new Map<string, string>();
+
+/** Names repeat a few short runs such as "é", and `normalize` calls into Java on Android. */
+function foldRun(run: string): string {
+  if (run.length > MAX_CACHED_RUN_LENGTH) {
+    return foldNonAscii(run);
+  }
+  const foldedRun = foldedRuns.get(run) ?? foldNonAscii(run);
+  foldedRuns.set(run, foldedRun);
+  return foldedRun;
+}
+
 /** Returns `text` in lowercase, without accents and apostrophes, and with every dash as "-". */
 export function foldCharacters(text: string): string {
-  return text.replace(NON_ASCII_RUN, foldNonAscii).toLowerCase().replace(/['`]/g, '');
+  return text.replace(NON_ASCII_RUN, foldRun).toLowerCase().replace(/['`]/g, '');
 }
 
 /**

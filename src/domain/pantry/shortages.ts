@@ -1,0 +1,72 @@
+import { getUseCount } from '@domain/search/ingredient-usage';
+import type { RecipeIndex } from '@domain/search/recipe-index';
+
+import { getAvailableIds, type Pantry } from './pantry';
+
+/**
+ * The use count of a kind, relative to its parent's, from which the kind is a reasonable purchase
+ * for the parent. People buy bourbon when they need whiskey, but not Key limes for limes.
+ */
+const MIN_KIND_USE_RATIO = 0.5;
+
+/** An ingredient that a pantry does not satisfy. */
+export interface Shortage {
+  id: string;
+  /** The available ingredients that can replace it, preferred first. */
+  substituteIds: readonly string[];
+  /** The result of `listPurchaseIds`. */
+  purchaseIds: readonly string[];
+}
+
+/** Returns the ingredients of which buying any one makes `id` available, starting with `id`. */
+export function listPurchaseIds(
+  index: RecipeIndex,
+  availableIds: ReadonlySet<string>,
+  id: string,
+): string[] {
+  const { ingredientsById, childrenByParentId } = index.catalog;
+  // Iteration over a Set also visits the ids that are added during the loop, once each.
+  const purchaseIds = new Set([id]);
+  for (const purchaseId of purchaseIds) {
+    const sourceIds = ingredientsById.get(purchaseId)?.madeFromIds ?? [];
+    const missingSourceIds = sourceIds.filter((sourceId) => !availableIds.has(sourceId));
+    if (missingSourceIds.length === 1) {
+      missingSourceIds.forEach((sourceId) => purchaseIds.add(sourceId));
+    }
+    for (const kind of childrenByParentId.get(purchaseId) ?? []) {
+      if (getUseCount(index, kind.id) >= MIN_KIND_USE_RATIO * getUseCount(index, purchaseId)) {
+        purchaseIds.add(kind.id);
+      }
+    }
+  }
+  return [...purchaseIds];
+}
+
+/** Returns one element per `index.ingredients`, which is null if `pantry` satisfies it. */
+export function listShortages(index: RecipeIndex, pantry: Pantry): (Shortage | null)[] {
+  const availableIds = getAvailableIds(index.catalog, pantry);
+  const pantryIds = new Set(pantry);
+
+  function createShortage(id: string): Shortage {
+    const ingredient = index.catalog.ingredientsById.get(id);
+    if (!ingredient) {
+      return { id, substituteIds: [], purchaseIds: [id] };
+    }
+    const substituteIds = ingredient.substituteIds.filter((item) => availableIds.has(item));
+    // Someone who ticked plain "gin" can use it where a recipe names London dry gin.
+    if (ingredient.parentId !== undefined && pantryIds.has(ingredient.parentId)) {
+      substituteIds.push(ingredient.parentId);
+    }
+    return { id, substituteIds, purchaseIds: listPurchaseIds(index, availableIds, id) };
+  }
+
+  const shortagesById = new Map<string, Shortage>();
+  return index.ingredients.map(({ id }) => {
+    if (availableIds.has(id)) {
+      return null;
+    }
+    const shortage = shortagesById.get(id) ?? createShortage(id);
+    shortagesById.set(id, shortage);
+    return shortage;
+  });
+}

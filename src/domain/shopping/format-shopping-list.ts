@@ -1,0 +1,43 @@
+import {
+  groupByIngredientCategory,
+  type IngredientGroup,
+} from '@domain/ingredients/group-by-ingredient-category';
+import type { IngredientCatalog } from '@domain/ingredients/ingredient-catalog';
+import type { UnitSystem } from '@domain/measurements/unit';
+import { capitalize } from '@domain/text/capitalize';
+import { compareText } from '@domain/text/compare-text';
+import { normalizeText } from '@domain/text/normalize-text';
+
+import type { ShoppingItem } from './shopping-item';
+import type { ShoppingList } from './shopping-list';
+import { formatShoppingQuantities } from './shopping-quantities';
+
+/** Groups `list` by category, A-Z within each, so that ticking an item never moves it. */
+export function groupShoppingItems(
+  catalog: IngredientCatalog,
+  list: ShoppingList,
+): IngredientGroup<ShoppingItem>[] {
+  const sortedItems = list
+    .map((item) => ({ item, nameKey: normalizeText(item.name) }))
+    .sort((a, b) => compareText(a.nameKey, b.nameKey))
+    .map(({ item }) => item);
+  return groupByIngredientCategory(catalog, sortedItems);
+}
+
+function formatItemLine({ name, quantities }: ShoppingItem, unitSystem: UnitSystem): string {
+  const quantityText = formatShoppingQuantities(quantities, unitSystem);
+  return `- ${capitalize(name)}${quantityText === '' ? '' : `: ${quantityText}`}`;
+}
+
+/** Returns the items of `list` that are still to buy, as plain text for the share sheet. */
+export function formatShoppingList(
+  catalog: IngredientCatalog,
+  list: ShoppingList,
+  unitSystem: UnitSystem,
+): string {
+  const itemsToBuy = list.filter((item) => !item.isBought);
+  const sections = groupShoppingItems(catalog, itemsToBuy).map(({ label, items }) =>
+    [label, ...items.map((item) => formatItemLine(item, unitSystem))].join('\n'),
+  );
+  return ['Shopping list', ...sections].join('\n\n');
+}

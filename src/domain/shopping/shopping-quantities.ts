@@ -1,0 +1,57 @@
+import { formatQuantity, type Quantity } from '@domain/measurements/format-quantity';
+import {
+  isVolumeUnit,
+  MILLILITERS_PER_UNIT,
+  type UnitSystem,
+  type VolumeUnit,
+} from '@domain/measurements/unit';
+
+/** Keeps a sum of thirds that exceeds an integer by a rounding error from counting one more. */
+const COUNT_TOLERANCE = 1e-9;
+
+/** Returns ml if either unit is metric, and the larger unit otherwise. */
+function getCommonUnit(a: VolumeUnit, b: VolumeUnit): VolumeUnit {
+  if ([a, b].some((unit) => unit === 'ml' || unit === 'cl')) {
+    return 'ml';
+  }
+  return MILLILITERS_PER_UNIT[a] >= MILLILITERS_PER_UNIT[b] ? a : b;
+}
+
+/** Returns null if the units of `a` and `b` are not convertible. */
+function sumQuantities(a: Quantity, b: Quantity): Quantity | null {
+  if (a.unit === b.unit) {
+    return { amount: a.amount + b.amount, unit: a.unit };
+  }
+  if (!isVolumeUnit(a.unit) || !isVolumeUnit(b.unit)) {
+    return null;
+  }
+  const unit = getCommonUnit(a.unit, b.unit);
+  const milliliters =
+    a.amount * MILLILITERS_PER_UNIT[a.unit] + b.amount * MILLILITERS_PER_UNIT[b.unit];
+  return { amount: milliliters / MILLILITERS_PER_UNIT[unit], unit };
+}
+
+/** Adds `addedQuantity` to the quantity that it is convertible to, or appends it. */
+export function addQuantity(quantities: readonly Quantity[], addedQuantity: Quantity): Quantity[] {
+  const sums = quantities.map((quantity) => sumQuantities(quantity, addedQuantity));
+  if (sums.every((sum) => sum === null)) {
+    return [...quantities, addedQuantity];
+  }
+  return quantities.map((quantity, index) => sums[index] ?? quantity);
+}
+
+/** Counts are stored unrounded, so that two half limes add up to one lime. */
+function roundUpCount({ amount, unit }: Quantity): Quantity {
+  const isCount = unit === 'piece' || unit === 'slice';
+  return { amount: isCount ? Math.max(1, Math.ceil(amount - COUNT_TOLERANCE)) : amount, unit };
+}
+
+/** Returns text such as "90 ml" or "2 + 120 g", which is empty if there are no quantities. */
+export function formatShoppingQuantities(
+  quantities: readonly Quantity[],
+  unitSystem: UnitSystem,
+): string {
+  return quantities
+    .map((quantity) => formatQuantity(roundUpCount(quantity), unitSystem))
+    .join(' + ');
+}
