@@ -26,7 +26,7 @@ const INTEGER_WORDS = /^([a-z]+)(?:[ -]([a-z]+))?/;
 const ONES_PATTERN = `(?:${ONES.join('|')})`;
 const INTEGER_WORD_PATTERN = String.raw`(?:(?:${TENS.join('|')})(?:[ -]${ONES_PATTERN})?|${TEENS.join('|')}|${ONES_PATTERN})\b`;
 const FRACTION_WORD_PATTERN = String.raw`(?:three[ -]quarters?|(?:(?:a|one)[ -])?(?:half|quarter))\b`;
-const FRACTION_PATTERN = String.raw`(?:\d+ ?/ ?\d+|[¼-¾⅐-⅞])`;
+const FRACTION_PATTERN = String.raw`(?:\d{1,3} ?/ ?\d+|[¼-¾⅐-⅞])`;
 const DASH_PATTERN = String.raw` ?[-\u2010-\u2014] ?`;
 
 /** The source of a regular expression for one number in running text, in digits or in words. */

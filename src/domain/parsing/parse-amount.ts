@@ -17,7 +17,8 @@ const GROUPED_NUMBERS = [
   /^\d{1,3}(\.)\d{3},\d+$/,
 ];
 
-const THOUSANDS_OR_DECIMAL = /^([1-9]\d{0,2})(?:,|\.(?=000))(\d{3})$/;
+// A point is ambiguous only with a trailing zero, which a decimal does not need: "1.500".
+const THOUSANDS_OR_DECIMAL = /^([1-9]\d{0,2})(?:,|\.(?=\d\d0))(\d{3})$/;
 // "11/2" is usually "1 1/2" that lost its space when it was copied from a web page.
 const MIXED_OR_IMPROPER_FRACTION = /^([1-9])(1\/[2-48]|2\/3|3\/4)$/;
 

@@ -9,10 +9,10 @@ import { splitSegments } from './split-segments';
 
 const OPTIONAL_NOTE = /^optional$/i;
 const TO_TASTE_NOTE = /^to taste$/i;
-// Anchored, because "plus more for garnish" does not make the ingredient optional.
 const NOTE_OF_OPTIONAL_LINE =
   /^(?:optional|if (?:desired|using|you like)|(?:(?:for|to|as) (?:the |an? )?)?(?:optional )?(?:garnish|decorat))/i;
-const FINAL_PERIOD = /\.$/;
+const ADDITION_NOTE = /^(?:plus|more|extra)\b/i;
+const FINAL_PERIOD = /(?<=[a-z)])\.$/;
 
 interface LineParts {
   name: string;
@@ -33,13 +33,19 @@ function splitLine(line: string): LineParts {
   const segments = splitSegments(line);
   const nameSegment = segments.find((segment) => !readStandaloneMeasure(segment));
   if (nameSegment === undefined) {
-    return { name: line, measure: null, notes: [] };
+    return { name: line.replaceAll('\t', ' '), measure: null, notes: [] };
   }
   const otherSegments = segments.filter((segment) => segment !== nameSegment);
   const parts = splitMeasure(nameSegment);
   return parts
     ? { ...parts, notes: [...parts.notes, ...otherSegments] }
     : extractMeasure(nameSegment, otherSegments);
+}
+
+/** In "2 oz lime juice, plus a wedge, for garnish", only the addition is optional. */
+function hasOptionalNote(notes: readonly string[]): boolean {
+  const note = notes.find((text) => NOTE_OF_OPTIONAL_LINE.test(text) || ADDITION_NOTE.test(text));
+  return NOTE_OF_OPTIONAL_LINE.test(note ?? '');
 }
 
 /**
@@ -60,6 +66,6 @@ export function parseIngredientLine(text: string): IngredientLine {
     amount,
     unit: isToTaste ? 'to_taste' : (measure?.unit ?? 'piece'),
     note: [measure?.note, ...remainingNotes].filter(Boolean).join(', '),
-    isOptional: notes.some((note) => NOTE_OF_OPTIONAL_LINE.test(note)),
+    isOptional: hasOptionalNote(notes),
   };
 }

@@ -1,13 +1,13 @@
 import type { IngredientLine } from '@domain/recipes/recipe';
 
-import { removeListMarker } from './list-marker';
+import { removeListMarker, removeStepMarker } from './list-marker';
 import { parseIngredientLine } from './parse-ingredient-line';
 import { readStandaloneMeasure } from './read-measure';
 import { readSection } from './read-section';
 import { splitIngredientSentence, splitInlineItems } from './split-paragraph';
 
-// In an ingredient list these forms would be amounts: "1 - lime", "1<tab>lime".
-const STEP_NUMBER = /^(?:step ?\d{1,2}(?: of \d+)?\b[\s.:)–—-]*|\d{1,2}(?:$|\t| ?[:–—-] (?!\d)))/i;
+const SENTENCE_START = /^\p{Lu}/u;
+const SENTENCE_END = /[.!?]$/;
 
 function isSubheading(line: string): boolean {
   return line.endsWith(':');
@@ -26,6 +26,12 @@ function joinMeasureLines(lines: readonly string[]): string[] {
   return joinedLines;
 }
 
+/** Removes a first line such as "Margarita:", which names the whole list and no part of it. */
+function removeTitle(lines: string[]): string[] {
+  const [firstLine = '', ...otherLines] = lines;
+  return isSubheading(firstLine) && !otherLines.some(isSubheading) ? otherLines : lines;
+}
+
 /** Removes each subheading, such as "For the syrup:", and appends it to the lines under it. */
 function appendSubheadings(lines: readonly string[]): string[] {
   const ingredientLines: string[] = [];
@@ -42,26 +48,27 @@ function appendSubheadings(lines: readonly string[]): string[] {
 
 /** Parses a pasted ingredient list, or the ingredient section of a pasted recipe. */
 export function parseIngredientList(text: string): IngredientLine[] {
-  const items = readSection(text, 'ingredients').flatMap(splitInlineItems);
+  const items = splitInlineItems(readSection(text, 'ingredients'));
   const lines = (items.length === 1 ? items.flatMap(splitIngredientSentence) : items)
     .map(removeListMarker)
     .filter((line) => line !== '');
-  return appendSubheadings(joinMeasureLines(lines)).map(parseIngredientLine);
+  return appendSubheadings(removeTitle(joinMeasureLines(lines))).map(parseIngredientLine);
 }
 
-function removeStepMarker(line: string): string {
-  return removeListMarker(line).replace(STEP_NUMBER, '');
+function continuesSentence(previousLine: string, line: string): boolean {
+  return !SENTENCE_END.test(previousLine) && !SENTENCE_START.test(line);
 }
 
 /** Parses pasted steps, or the steps section of a pasted recipe, without bullets and numbers. */
 export function parseStepList(text: string): string[] {
   const steps: string[] = [];
   let isInMarkedList = false;
-  for (const line of readSection(text, 'steps').flatMap(splitInlineItems)) {
+  for (const line of splitInlineItems(readSection(text, 'steps'))) {
     const content = removeStepMarker(line);
     const hasMarker = content !== line;
-    const isWrappedLine = isInMarkedList && !hasMarker && !isSubheading(line);
-    const continuesStep = isWrappedLine || isSubheading(steps.at(-1) ?? '');
+    const previousStep = steps.at(-1) ?? '';
+    const isWrappedLine = isInMarkedList && !hasMarker && continuesSentence(previousStep, line);
+    const continuesStep = isWrappedLine || isSubheading(previousStep);
     steps.push(continuesStep ? `${steps.pop()} ${content}`.trim() : content);
     isInMarkedList ||= hasMarker;
   }

@@ -4,6 +4,7 @@ import { removeListMarker } from './list-marker';
 type Section = 'ingredients' | 'steps';
 
 const LINE_BREAK = /[\n\r\v\f\u0085\u2028\u2029]/;
+const QUOTED_CELL = /(?<=^|[\t,;])"([^"]*)"(?=$|[\t,;])/g;
 const MARKDOWN_HEADING = /^#+ (.+?):?$/;
 
 const HEADING_END_PATTERN = String.raw`(?: ?\([^)]*\)| for \d[^:]*)?\s?(?::\s?|$)`;
@@ -18,9 +19,10 @@ const STEPS_HEADING = new RegExp(
 
 const HORIZONTAL_RULE = /^[-–—=_*#|:;,.\s]*$/;
 const TABLE_HEADER =
-  /^[#|\s]*(?:(?:ingredients?|name|item|amount|quantity|qty|measure|units?|notes?|step|instructions?|description)(?: ?[\t|,;] ?|$)){2,}$/i;
+  /^[#|\s]*(?:(?:ingredients?|name|item|amount|quantity|qty|measure|units?|notes?|step|instructions?|description)(?: ?[\t|,;] ?|$)){2,}\D*$/i;
+const CODE_FENCE = /^```\w*$/;
 const RECIPE_SITE_CONTROLS = /^(?:(?:[\d/.½]+x ?){2,}|us customary\W*metric|advertisement)$/i;
-const IGNORED_LINES = [HORIZONTAL_RULE, TABLE_HEADER, RECIPE_SITE_CONTROLS];
+const IGNORED_LINES = [HORIZONTAL_RULE, TABLE_HEADER, CODE_FENCE, RECIPE_SITE_CONTROLS];
 
 /** Returns the section that `line` starts, and the text that follows the heading on that line. */
 function readHeading(line: string): { section: Section; content: string } | null {
@@ -43,7 +45,7 @@ export function readSection(text: string, section: Section): string[] {
   const leadingLines: string[] = [];
   let currentLines = leadingLines;
   for (const rawLine of text.split(LINE_BREAK)) {
-    const line = cleanText(rawLine).replace(MARKDOWN_HEADING, '$1:');
+    const line = cleanText(rawLine).replace(QUOTED_CELL, '$1').replace(MARKDOWN_HEADING, '$1:');
     const heading = readHeading(line);
     if (heading) {
       currentLines = linesBySection[heading.section];

@@ -35,8 +35,8 @@ const MEASURING_UNITS = [
   'liter, litre, litres, ltr, lt',
   'ounce, ozs',
   'fluid ounce, fl. oz, fl.oz',
-  'teaspoon, tsps, teaspoonfuls',
-  'tablespoon, tbsps, tbs, tbl, tblsp, tablespoonfuls',
+  'teaspoon, tea spoon, tea spoons, tsps, teaspoonfuls',
+  'tablespoon, table spoon, table spoons, tbsps, tbs, tbl, tblsp, tablespoonfuls',
   'gram, gramme, grammes, gr, gm, gms',
   'kilogram, kilo, kilos, kgs',
   'slice, slices',
@@ -49,7 +49,7 @@ const MEASURING_UNITS = [
 ];
 const COUNTING_UNITS = [
   'leaf, leaves',
-  ...'bottle jar tin packet sachet scoop stalk wedge wheel strip cube'
+  ...'bottle jar tin packet sachet scoop stalk wedge wheel twist strip cube'
     .split(' ')
     .map(listRegularForms),
 ];
@@ -68,9 +68,11 @@ const IGNORED_UNIT_IDS = new Set(['clove', 'large', 'medium', 'small', 'meter', 
 // "0,5" and "1-1/2", and takes the digits of "Licor 43" for an amount.
 const AMOUNT_PREFIX = '1 ';
 const LEADING_LETTER = /^[a-z]/i;
+// Matches the unit's period, if any, and fails for the first letter of "C&C" or "L-theanine".
 const UNIT_END = /^\.?(?=$|[ /+])|^\.|^(?=[-–]\d)/;
 
 export interface UnitMatch {
+  id: string;
   /** The unit as typed. */
   text: string;
   /** The exact equivalent of one unit, or null if it has none: a pinch, a part, a bottle. */
@@ -105,6 +107,7 @@ export function readUnit(text: string): UnitMatch | null {
     return null;
   }
   return {
+    id: measurement.unitOfMeasureID,
     text: unitText + (period ?? ''),
     size: SIZES_BY_UNIT_ID[measurement.unitOfMeasureID] ?? null,
     isCountable: measurement.unitType === 'count',

@@ -1,3 +1,4 @@
+import { removeStepMarker } from './list-marker';
 import { readStandaloneMeasure } from './read-measure';
 
 const INLINE_ITEM_NUMBER = /(?<=^|\s)(?:step (\d{1,2})\b|\(?(\d{1,2})[.)](?!\d))/gi;
@@ -11,7 +12,7 @@ const REMARK =
  * Splits "1. Shake. 2. Strain." before each item number. The numbers must start the line and be
  * consecutive, which excludes the 10 of "Count to 10. Strain."
  */
-export function splitInlineItems(line: string): string[] {
+function splitAtMarkers(line: string): string[] {
   const startIndexes = [0];
   let expectedNumber: number | null = null;
   for (const match of line.matchAll(INLINE_ITEM_NUMBER)) {
@@ -27,6 +28,12 @@ export function splitInlineItems(line: string): string[] {
   return startIndexes
     .map((startIndex, index) => line.slice(startIndex, startIndexes[index + 1]).trim())
     .flatMap((item) => item.split(INLINE_BULLET));
+}
+
+/** Splits a list that is written as one paragraph. A list of several marked lines is unchanged. */
+export function splitInlineItems(lines: string[]): string[] {
+  const markedLines = lines.filter((line) => removeStepMarker(line) !== line);
+  return markedLines.length > 1 ? lines : lines.flatMap(splitAtMarkers);
 }
 
 /** Splits "2 oz gin, 1 lime, halved" into ingredients, each with the remarks that follow it. */

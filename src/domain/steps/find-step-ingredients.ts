@@ -1,5 +1,4 @@
 import {
-  findIngredient,
   getAncestorIds,
   resolveIngredientId,
   type IngredientCatalog,
@@ -12,7 +11,8 @@ const MAX_PHRASE_WORD_COUNT = 4;
 const CLAUSE_SEPARATOR = /[,.;:!?()]/;
 /** Matches "lime" and captures it and "juice" in "lime , lemon and orange juice". */
 const WORD_WITH_SHARED_NOUN = /(\S+)(?=(?: , \S+)*(?: ,)? (?:and|or) \S+ (\S+))/g;
-const FRUIT_CUT = /\b(?:wheel|wedge|slice|twist|peel|zest|rind|half|chunk|leaf|sprig)$/;
+const FRUIT_CUT = /^(?:wheel|wedge|slice|twist|peel|zest|rind|half|chunk|leaf|sprig)$/;
+const LIQUID = / (?:juice|syrup|cordial|liqueur|bitter|soda|water|tea|beer|ale|milk|puree)$/;
 
 /** Words of ingredient names that mean something else on their own: "dry shake", "cut in half". */
 const COMMON_WORDS = new Set(
@@ -28,7 +28,9 @@ interface Term {
   /** Normalized and singular, without descriptors such as "fresh". */
   text: string;
   id: string;
+  isInCatalog: boolean;
   ancestorIds: string[];
+  madeFromIds: string[];
 }
 
 interface LineTerm extends Term {
@@ -37,50 +39,62 @@ interface LineTerm extends Term {
 
 function createTerm(name: string, catalog: IngredientCatalog): Term {
   const id = resolveIngredientId(catalog, name);
-  const words = listShortenedForms(getSingularWords(name)).at(-1) ?? [];
-  return { text: words.join(' '), id, ancestorIds: getAncestorIds(catalog, id) };
+  const ingredient = catalog.ingredientsById.get(id);
+  return {
+    text: listShortenedForms(getSingularWords(name)).at(-1)?.join(' ') ?? '',
+    id,
+    isInCatalog: ingredient !== undefined,
+    ancestorIds: getAncestorIds(catalog, id),
+    madeFromIds: ingredient?.madeFromIds ?? [],
+  };
 }
 
-/** Returns the lines that `phrase` names most precisely. */
-function matchLines(phrase: Term, lines: readonly LineTerm[], isFruitCut: boolean): LineTerm[] {
+/** Returns the lines that `phrase` names, by the first rule that matches any. */
+function matchLines(phrase: Term, lines: readonly LineTerm[], isGarnish: boolean): LineTerm[] {
   const isDistinctive = !COMMON_WORDS.has(phrase.text) && Number.isNaN(Number(phrase.text));
+  const canMeanJuice =
+    !isGarnish && !lines.some(({ id, line }) => id === phrase.id && !line.isOptional);
   const rules: ((line: LineTerm) => boolean)[] = [
+    // "shake the rum and lime" for Lime juice, although a lime garnish is listed too
+    ({ text }) => canMeanJuice && text === `${phrase.text} juice`,
     // "club soda" for Soda water
-    (line) => line.id === phrase.id,
-    // "whiskey" for Bourbon, "rum" for White rum
-    (line) =>
-      line.ancestorIds.includes(phrase.id) ||
-      (isDistinctive && line.text.endsWith(` ${phrase.text}`)),
+    ({ id }) => id === phrase.id,
+    // "whiskey" for Bourbon, "syrup" for Honey syrup
+    ({ text, ancestorIds }) =>
+      ancestorIds.includes(phrase.id) || (isDistinctive && text.endsWith(` ${phrase.text}`)),
+    // "berries" for Raspberries
+    ({ text }) => phrase.text === 'berry' && text.endsWith(phrase.text),
+    // "bourbon" for Whiskey
+    ({ id }) => phrase.ancestorIds.includes(id),
     // "crushed ice" for Ice
-    (line) => phrase.ancestorIds.includes(line.id),
-    // "lime" for Lime juice, unless the step says "lime wheel"
-    (line) =>
-      isDistinctive &&
-      line.text.startsWith(`${phrase.text} `) &&
-      (!isFruitCut || FRUIT_CUT.test(line.text)),
+    ({ id }) => phrase.madeFromIds.length === 1 && phrase.madeFromIds.includes(id),
+    // "vanilla" for Vanilla extract, "orange twist" for Orange peel but not for Orange juice
+    ({ text }) =>
+      isDistinctive && text.startsWith(`${phrase.text} `) && !(isGarnish && LIQUID.test(text)),
   ];
   return rules.map((rule) => lines.filter(rule)).find((matches) => matches.length > 0) ?? [];
 }
 
 /**
- * Matches the longest ingredient name at the start of `words`. A catalog name counts even when no
- * line has it, so that "ice cream" is never read as "ice".
+ * Matches the longest ingredient name at `index` of the clause `words`. A catalog name counts even
+ * when no line has it, so that "ice cream" is never read as "ice".
  */
-function matchLeadingPhrase(
+function matchPhrase(
   words: readonly string[],
+  index: number,
   lines: readonly LineTerm[],
   catalog: IngredientCatalog,
-): { wordCount: number; matches: LineTerm[] } {
-  const maxWordCount = Math.min(words.length, MAX_PHRASE_WORD_COUNT);
-  for (let wordCount = maxWordCount; wordCount > 0; wordCount -= 1) {
-    const phrase = words.slice(0, wordCount).join(' ');
-    const isFruitCut = FRUIT_CUT.test(phrase) || FRUIT_CUT.test(words[wordCount] ?? '');
-    const matches = matchLines(createTerm(phrase, catalog), lines, isFruitCut);
-    if (matches.length > 0 || findIngredient(catalog, phrase)) {
-      return { wordCount, matches };
+): { endIndex: number; matches: LineTerm[] } {
+  const maxEndIndex = Math.min(words.length, index + MAX_PHRASE_WORD_COUNT);
+  for (let endIndex = maxEndIndex; endIndex > index; endIndex -= 1) {
+    const phrase = createTerm(words.slice(index, endIndex).join(' '), catalog);
+    const isCut = words.slice(endIndex - 1, endIndex + 1).some((word) => FRUIT_CUT.test(word));
+    const matches = matchLines(phrase, lines, isCut || words.slice(0, index).includes('garnish'));
+    if (matches.length > 0 || phrase.isInCatalog) {
+      return { endIndex, matches };
     }
   }
-  return { wordCount: 1, matches: [] };
+  return { endIndex: index + 1, matches: [] };
 }
 
 /** Returns the words of each clause, with "lime and lemon juices" as "lime juice and lemon juice". */
@@ -107,9 +121,9 @@ export function findStepIngredients(
   for (const words of splitClauses(stepText, lines)) {
     let index = 0;
     while (index < words.length) {
-      const { wordCount, matches } = matchLeadingPhrase(words.slice(index), lines, catalog);
+      const { endIndex, matches } = matchPhrase(words, index, lines, catalog);
       matches.forEach(({ line }) => mentionedLines.add(line));
-      index += wordCount;
+      index = endIndex;
     }
   }
   return ingredients.filter((line) => mentionedLines.has(line));
