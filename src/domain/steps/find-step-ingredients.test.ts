@@ -56,6 +56,7 @@ test.each([
   ['Shake the rum and lime.', 'Lime juice'],
   ['Add the lime wheel.', 'Lime'],
   ['Garnish with the lime.', 'Lime'],
+  ['Cut a twist from the lime.', 'Lime'],
 ])('%j selects %s from a juice and a garnish', (stepText, name) => {
   const ingredients = [
     buildIngredientLine({ name: 'Lime juice' }),

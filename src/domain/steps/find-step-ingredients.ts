@@ -11,7 +11,10 @@ const MAX_PHRASE_WORD_COUNT = 4;
 const CLAUSE_SEPARATOR = /[,.;:!?()]/;
 /** Matches "lime" and captures it and "juice" in "lime , lemon and orange juice". */
 const WORD_WITH_SHARED_NOUN = /(\S+)(?=(?: , \S+)*(?: ,)? (?:and|or) \S+ (\S+))/g;
-const FRUIT_CUT = /^(?:wheel|wedge|slice|twist|peel|zest|rind|half|chunk|leaf|sprig)$/;
+const CUT_PATTERN = '(?:wheel|wedge|slice|twist|peel|zest|rind|half|chunk|leaf|sprig)';
+const FRUIT_CUT = new RegExp(`^${CUT_PATTERN}$`);
+/** Matches the words before the fruit in "garnish with lime" and "a twist from the lime". */
+const GARNISH_CONTEXT = new RegExp(`garnish|${CUT_PATTERN} (?:of|from)(?: the| an?)?$`);
 const LIQUID = / (?:juice|syrup|cordial|liqueur|bitter|soda|water|tea|beer|ale|milk|puree)$/;
 
 /** Words of ingredient names that mean something else on their own: "dry shake", "cut in half". */
@@ -89,7 +92,8 @@ function matchPhrase(
   for (let endIndex = maxEndIndex; endIndex > index; endIndex -= 1) {
     const phrase = createTerm(words.slice(index, endIndex).join(' '), catalog);
     const isCut = words.slice(endIndex - 1, endIndex + 1).some((word) => FRUIT_CUT.test(word));
-    const matches = matchLines(phrase, lines, isCut || words.slice(0, index).includes('garnish'));
+    const isGarnish = isCut || GARNISH_CONTEXT.test(words.slice(0, index).join(' '));
+    const matches = matchLines(phrase, lines, isGarnish);
     if (matches.length > 0 || phrase.isInCatalog) {
       return { endIndex, matches };
     }
