@@ -71,7 +71,7 @@ test.each<[string, Partial<PersonalRecipe>]>([
   ['Prep', { prepMinutes: 0 }],
   ['Glass', { glass: '' }],
   ['Serving suggestion', { servingTip: '' }],
-  ['About this drink', { info: '' }],
+  ['Good to know', { info: '' }],
   ['Notes', { notes: '' }],
 ])('omits "%s" when its field is empty', (label, overrides) => {
   expect(renderCardText(overrides)).not.toContain(label);

@@ -111,8 +111,8 @@ export function renderRecipeCardHtml(recipe: Recipe, options: RecipeCardOptions)
         ${renderServingTip(recipe.servingTip)}
       </section>
     </div>
-    ${renderTextSection('About this drink', recipe.info)}
     ${renderTextSection('Notes', isPersonalRecipe(recipe) ? recipe.notes : '')}
+    ${renderTextSection('Good to know', recipe.info)}
   </body>
 </html>`;
 }
