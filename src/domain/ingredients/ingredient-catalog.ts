@@ -31,6 +31,7 @@ export interface IngredientCatalog {
   /** Keyed by `getLookupKey` of every name and alias. */
   ingredientsByLookupKey: ReadonlyMap<string, Ingredient>;
   childrenByParentId: ReadonlyMap<string, readonly Ingredient[]>;
+  waterAndIceIds: readonly string[];
 }
 
 /** The key has no spaces, so that "lemon grass" and "lemongrass" are the same name. */
@@ -69,6 +70,9 @@ export function createIngredientCatalog(ingredients: readonly Ingredient[]): Ing
     ingredientsById: new Map(ingredients.map((ingredient) => [ingredient.id, ingredient])),
     ingredientsByLookupKey: indexByLookupKey(ingredients),
     childrenByParentId: groupByParentId(ingredients),
+    waterAndIceIds: ingredients
+      .filter(({ ingredientCategory }) => ingredientCategory === 'water-and-ice')
+      .map(({ id }) => id),
   };
 }
 
@@ -143,5 +147,5 @@ export function getNameFromId(id: string): string {
 }
 
 export function isWaterOrIce(catalog: IngredientCatalog, id: string): boolean {
-  return catalog.ingredientsById.get(id)?.ingredientCategory === 'water-and-ice';
+  return catalog.waterAndIceIds.includes(id);
 }

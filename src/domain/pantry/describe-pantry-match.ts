@@ -1,7 +1,7 @@
 import { getKnownIngredientName } from '@domain/search/known-ingredients';
 import type { RecipeIndex } from '@domain/search/recipe-index';
 
-import type { PantryMatch } from './match-pantry';
+import type { PantryMatch } from './match-entries';
 
 export interface PantryMatchDescription {
   /** The one ingredient to buy, or null when the recipe is ready. */

@@ -1,11 +1,10 @@
-import { getUseCount } from '@domain/search/ingredient-usage';
+import { getEntryIndexes, getUseCount } from '@domain/search/ingredient-usage';
 import { getKnownIngredientName } from '@domain/search/known-ingredients';
-import type { RecipeFilters } from '@domain/search/recipe-filters';
+import { filterEntries, type RecipeFilters } from '@domain/search/recipe-filters';
 import type { RecipeIndex } from '@domain/search/recipe-index';
 
-import { canSubstitute, matchPantry, type PantryMatch, type PantryMatches } from './match-pantry';
-import { getAvailableIds, type Pantry } from './pantry';
-import { listPurchaseIds } from './shortages';
+import { canSubstitute, matchEntries, type PantryMatch, type PantryMatches } from './match-entries';
+import { createStock, listPurchaseIds, type Stock } from './stock';
 
 export interface Purchase {
   ingredientId: string;
@@ -15,78 +14,119 @@ export interface Purchase {
   recipeCount: number;
 }
 
+interface PurchaseContext {
+  index: RecipeIndex;
+  stock: Stock;
+  filters: RecipeFilters;
+  /** The matches of `stock` among the entries that pass `filters`. */
+  matches: PantryMatches;
+}
+
+interface MatchGroup {
+  missingIds: readonly string[];
+  purchaseIds: readonly string[];
+  matches: PantryMatch[];
+}
+
+function groupByMissingIds(matches: readonly PantryMatch[]): MatchGroup[] {
+  const groups = new Map<string, MatchGroup>();
+  matches.forEach((match) => {
+    const key = match.missingIds.join();
+    const group = groups.get(key);
+    if (group) {
+      group.matches.push(match);
+    } else {
+      groups.set(key, {
+        missingIds: match.missingIds,
+        purchaseIds: match.purchaseIds,
+        matches: [match],
+      });
+    }
+  });
+  return [...groups.values()];
+}
+
+/** Counts the matches of `group` that each ingredient completes, directly or as a substitute. */
+function countCompletedMatches(
+  { index, stock }: PurchaseContext,
+  group: MatchGroup,
+): Map<string, number> {
+  const matchCounts = new Map(group.purchaseIds.map((id) => [id, group.matches.length]));
+  const [missingId] = group.missingIds;
+  if (missingId === undefined || group.missingIds.length > 1) {
+    return matchCounts;
+  }
+  for (const substituteId of index.catalog.ingredientsById.get(missingId)?.substituteIds ?? []) {
+    const matchCount = group.matches.filter((match) => canSubstitute(match, substituteId)).length;
+    for (const id of listPurchaseIds(index, stock.availableIds, substituteId)) {
+      matchCounts.set(id, Math.max(matchCount, matchCounts.get(id) ?? 0));
+    }
+  }
+  return matchCounts;
+}
+
+/** A tie goes to the more widely used ingredient, and then to limes over lime juice. */
+function findBestPurchaseId(context: PurchaseContext): string | undefined {
+  const { index, matches } = context;
+  const matchCounts = new Map<string, number>();
+  for (const group of groupByMissingIds(matches.oneAway)) {
+    countCompletedMatches(context, group).forEach((matchCount, id) => {
+      matchCounts.set(id, (matchCounts.get(id) ?? 0) + matchCount);
+    });
+  }
+
+  const maxMatchCount = Math.max(...matchCounts.values());
+  const [bestCandidate] = [...matchCounts.keys()]
+    .filter((id) => matchCounts.get(id) === maxMatchCount)
+    .map((id) => ({
+      id,
+      useCount: getUseCount(index, id),
+      sourceCount: index.catalog.ingredientsById.get(id)?.madeFromIds.length ?? 0,
+    }))
+    .sort((a, b) => b.useCount - a.useCount || a.sourceCount - b.sourceCount);
+  return bestCandidate?.id;
+}
+
+/**
+ * Matches again every entry with an ingredient that `purchaseId` affects. The one-away list alone
+ * would omit a recipe in which the purchase supplies one line and substitutes for another.
+ */
+function countAdditionalRecipes(
+  { index, stock, filters, matches }: PurchaseContext,
+  purchaseId: string,
+): number {
+  const nextStock = createStock(index, [...stock.pantry, purchaseId]);
+  const isAffected = new Uint8Array(index.entries.length);
+  stock.shortages.forEach((shortage, ordinal) => {
+    if (shortage?.substituteIds.length !== nextStock.shortages[ordinal]?.substituteIds.length) {
+      getEntryIndexes(index, ordinal).forEach((entryIndex) => {
+        isAffected[entryIndex] = 1;
+      });
+    }
+  });
+
+  const readyEntries = new Set(matches.ready.map((match) => match.entry));
+  const entries = index.entries.filter(
+    (entry, entryIndex) => isAffected[entryIndex] === 1 && !readyEntries.has(entry),
+  );
+  return matchEntries(filterEntries(entries, filters), nextStock).ready.length;
+}
+
 function getPurchaseName(index: RecipeIndex, id: string): string {
   const name = getKnownIngredientName(index, id);
   const pieceNames = index.catalog.ingredientsById.get(id)?.pieceNames;
   return pieceNames?.[0] === name ? pieceNames[1] : name;
 }
 
-/** Counts the `matches` that each ingredient would complete, directly or as a substitute. */
-function countMatchesByPurchaseId(
-  index: RecipeIndex,
-  pantry: Pantry,
-  matches: readonly PantryMatch[],
-): Map<string, number> {
-  const availableIds = getAvailableIds(index.catalog, pantry);
-  const purchaseIdsById = new Map<string, readonly string[]>();
-
-  function getPurchaseIds(id: string): readonly string[] {
-    const purchaseIds = purchaseIdsById.get(id) ?? listPurchaseIds(index, availableIds, id);
-    purchaseIdsById.set(id, purchaseIds);
-    return purchaseIds;
-  }
-
-  const matchCounts = new Map<string, number>();
-  for (const match of matches) {
-    const purchaseIds = new Set(match.purchaseIds);
-    for (const substituteId of listPossibleSubstituteIds(index, match)) {
-      getPurchaseIds(substituteId).forEach((id) => purchaseIds.add(id));
-    }
-    purchaseIds.forEach((id) => matchCounts.set(id, (matchCounts.get(id) ?? 0) + 1));
-  }
-  return matchCounts;
-}
-
-function listPossibleSubstituteIds(index: RecipeIndex, match: PantryMatch): string[] {
-  const missingId = match.missingIds[0];
-  if (missingId === undefined || match.missingIds.length > 1) {
-    return [];
-  }
-  const substituteIds = index.catalog.ingredientsById.get(missingId)?.substituteIds ?? [];
-  return substituteIds.filter((id) => canSubstitute(match, id));
-}
-
-/**
- * Returns the ingredient that makes the most additional recipes, or null if none makes any.
- * A tie goes to the more widely used ingredient, and then to limes over lime juice.
- * `matches` is the result of `matchPantry` for the other arguments.
- */
-export function findBestPurchase(
-  index: RecipeIndex,
-  pantry: Pantry,
-  filters: RecipeFilters,
-  matches: PantryMatches,
-): Purchase | null {
-  const [bestCandidate] = [...countMatchesByPurchaseId(index, pantry, matches.oneAway)]
-    .map(([id, matchCount]) => ({
-      id,
-      matchCount,
-      useCount: getUseCount(index, id),
-      sourceCount: index.catalog.ingredientsById.get(id)?.madeFromIds.length ?? 0,
-    }))
-    .sort(
-      (a, b) =>
-        b.matchCount - a.matchCount || b.useCount - a.useCount || a.sourceCount - b.sourceCount,
-    );
-  if (!bestCandidate) {
+/** Returns the ingredient that completes the most one-away recipes, or null if there are none. */
+export function findBestPurchase(context: PurchaseContext): Purchase | null {
+  const ingredientId = findBestPurchaseId(context);
+  if (ingredientId === undefined) {
     return null;
   }
-
-  // matchCount omits a recipe in which the purchase supplies one line and substitutes another.
-  const { ready } = matchPantry(index, [...pantry, bestCandidate.id], filters);
   return {
-    ingredientId: bestCandidate.id,
-    name: getPurchaseName(index, bestCandidate.id),
-    recipeCount: ready.length - matches.ready.length,
+    ingredientId,
+    name: getPurchaseName(context.index, ingredientId),
+    recipeCount: countAdditionalRecipes(context, ingredientId),
   };
 }

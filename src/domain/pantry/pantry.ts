@@ -22,9 +22,8 @@ export function removeFromPantry(pantry: Pantry, ingredientId: string): string[]
 export function getAvailableIds(catalog: IngredientCatalog, pantry: Pantry): ReadonlySet<string> {
   const availableIds = new Set<string>();
   const madeIngredients = catalog.ingredients.filter(({ madeFromIds }) => madeFromIds.length > 0);
-  const assumedIds = [...catalog.ingredientsById.keys()].filter((id) => isWaterOrIce(catalog, id));
 
-  let newIds = [...pantry, ...assumedIds];
+  let newIds = [...pantry, ...catalog.waterAndIceIds];
   while (newIds.length > 0) {
     for (const id of newIds) {
       availableIds.add(id);

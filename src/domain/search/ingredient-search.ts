@@ -1,40 +1,55 @@
-import type { IndexedIngredient, IndexEntry } from './index-entry';
-import type { IngredientTerm } from './ingredient-terms';
+import type { IndexEntry } from './index-entry';
+import type { IngredientMatcher, IngredientTerm } from './ingredient-terms';
 import { getEntryIndexes } from './ingredient-usage';
 import type { RecipeIndex } from './recipe-index';
 import { sortByRank } from './sort-by-rank';
+
+/** Returns a matcher that tests each distinct ingredient name at most once. */
+function createCachedMatcher({ matchesIngredient }: IngredientTerm): IngredientMatcher {
+  const resultsByOrdinal: boolean[] = [];
+  return (ingredient) => (resultsByOrdinal[ingredient.ordinal] ??= matchesIngredient(ingredient));
+}
+
+/** Returns the number of lines that match `term`, for each of `index.entries`. */
+function countMatchingLines(index: RecipeIndex, term: IngredientTerm): Uint32Array {
+  const lineCounts = new Uint32Array(index.entries.length);
+  for (const { ordinal } of index.ingredients.filter(term.matchesIngredient)) {
+    getEntryIndexes(index, ordinal).forEach((entryIndex) => {
+      lineCounts[entryIndex] = (lineCounts[entryIndex] ?? 0) + 1;
+    });
+  }
+  return lineCounts;
+}
+
+function hasLineForEach(entry: IndexEntry, matchers: readonly IngredientMatcher[]): boolean {
+  return matchers.every((matcher) => entry.ingredients.some(matcher));
+}
+
+function countExtraLines(entry: IndexEntry, matchers: readonly IngredientMatcher[]): number {
+  return entry.ingredients.filter((line) => !matchers.some((matcher) => matcher(line))).length;
+}
 
 /** Returns the entries that have a line for every term, fewest other lines first, then A-Z. */
 export function searchByIngredients(
   index: RecipeIndex,
   terms: readonly IngredientTerm[],
 ): readonly IndexEntry[] {
-  if (terms.length === 0) {
+  const [firstTerm] = terms;
+  if (!firstTerm) {
     return index.entries;
   }
+  const firstTermLineCounts = countMatchingLines(index, firstTerm);
+  const matchers = terms.map(createCachedMatcher);
+  const otherMatchers = matchers.slice(1);
 
-  // Both arrays are parallel to index.entries. A term count stops at the first unmatched term.
-  const matchedTermCounts = new Uint32Array(index.entries.length);
-  const matchedLineCounts = new Uint32Array(index.entries.length);
-  const countedIngredients = new Set<IndexedIngredient>();
-
-  terms.forEach((term, termIndex) => {
-    for (const ingredient of index.ingredients.filter(term.matchesIngredient)) {
-      // A line that matches two terms is still one line.
-      const lineIncrement = countedIngredients.has(ingredient) ? 0 : 1;
-      countedIngredients.add(ingredient);
-      getEntryIndexes(index, ingredient.ordinal).forEach((entryIndex) => {
-        matchedLineCounts[entryIndex] = (matchedLineCounts[entryIndex] ?? 0) + lineIncrement;
-        if (matchedTermCounts[entryIndex] === termIndex) {
-          matchedTermCounts[entryIndex] = termIndex + 1;
-        }
-      });
+  return sortByRank(index.entries, (entry, entryIndex) => {
+    const firstTermLineCount = firstTermLineCounts[entryIndex];
+    if (!firstTermLineCount) {
+      return null;
     }
+    if (otherMatchers.length === 0) {
+      return entry.ingredients.length - firstTermLineCount;
+    }
+    return hasLineForEach(entry, otherMatchers) ? countExtraLines(entry, matchers) : null;
   });
-
-  return sortByRank(index.entries, (entry, entryIndex) =>
-    matchedTermCounts[entryIndex] === terms.length
-      ? entry.ingredients.length - (matchedLineCounts[entryIndex] ?? 0)
-      : null,
-  );
 }

@@ -5,7 +5,7 @@ import { normalizeText } from '@domain/text/normalize-text';
 import type { IndexedIngredient } from './index-entry';
 import { isBlankText, type SearchInput } from './search-query';
 
-type IngredientMatcher = (ingredient: IndexedIngredient) => boolean;
+export type IngredientMatcher = (ingredient: IndexedIngredient) => boolean;
 
 export interface IngredientTerm {
   text: string;

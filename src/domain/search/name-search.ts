@@ -35,18 +35,7 @@ export function createNameKeys(name: string, aliases: readonly string[]): NameKe
   for (const alias of aliases) {
     aliasKeys.push(normalizeText(alias), ...listSpellingKeys(alias));
   }
-  return { nameKey, aliasKeys, searchText: ` ${nameKey} ${aliasKeys.join(' ')}` };
-}
-
-/** Returns a predicate for texts that include all of `substrings`. */
-function createSubstringTest(substrings: readonly string[]): (text: string) => boolean {
-  const [firstSubstring = '', ...otherSubstrings] = substrings;
-  if (otherSubstrings.length === 0) {
-    return (text) => text.includes(firstSubstring);
-  }
-  // Chained predicates avoid the closure that `every` would allocate for each text.
-  const hasOtherSubstrings = createSubstringTest(otherSubstrings);
-  return (text) => text.includes(firstSubstring) && hasOtherSubstrings(text);
+  return { nameKey, aliasKeys, searchText: ['', nameKey, ...aliasKeys].join(' ') };
 }
 
 /**
@@ -62,14 +51,15 @@ export function searchByName<Item extends NameKeys>(
     return items;
   }
   const words = queryKey.split(' ');
-  const hasWords = createSubstringTest(words);
-  const hasWordPrefixes = createSubstringTest(words.map((word) => ` ${word}`));
+  const wordPrefixes = words.map((word) => ` ${word}`);
 
-  return sortByRank(items, (item) => {
-    if (!hasWords(item.searchText)) {
-      return null;
-    }
-    if (!hasWordPrefixes(item.searchText)) {
+  let matchingItems = items;
+  for (const word of words) {
+    matchingItems = matchingItems.filter((item) => item.searchText.includes(word));
+  }
+
+  return sortByRank(matchingItems, (item) => {
+    if (!wordPrefixes.every((wordPrefix) => item.searchText.includes(wordPrefix))) {
       return RANKS.substring;
     }
     if (item.nameKey === queryKey) {

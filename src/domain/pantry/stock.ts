@@ -18,6 +18,14 @@ export interface Shortage {
   purchaseIds: readonly string[];
 }
 
+/** What a pantry provides for the recipes of one index. */
+export interface Stock {
+  pantry: Pantry;
+  availableIds: ReadonlySet<string>;
+  /** One element per `index.ingredients`, which is null if the pantry satisfies it. */
+  shortages: readonly (Shortage | null)[];
+}
+
 /** Returns the ingredients of which buying any one makes `id` available, starting with `id`. */
 export function listPurchaseIds(
   index: RecipeIndex,
@@ -42,8 +50,7 @@ export function listPurchaseIds(
   return [...purchaseIds];
 }
 
-/** Returns one element per `index.ingredients`, which is null if `pantry` satisfies it. */
-export function listShortages(index: RecipeIndex, pantry: Pantry): (Shortage | null)[] {
+export function createStock(index: RecipeIndex, pantry: Pantry): Stock {
   const availableIds = getAvailableIds(index.catalog, pantry);
   const pantryIds = new Set(pantry);
 
@@ -61,7 +68,7 @@ export function listShortages(index: RecipeIndex, pantry: Pantry): (Shortage | n
   }
 
   const shortagesById = new Map<string, Shortage>();
-  return index.ingredients.map(({ id }) => {
+  const shortages = index.ingredients.map(({ id }) => {
     if (availableIds.has(id)) {
       return null;
     }
@@ -69,4 +76,5 @@ export function listShortages(index: RecipeIndex, pantry: Pantry): (Shortage | n
     shortagesById.set(id, shortage);
     return shortage;
   });
+  return { pantry, availableIds, shortages };
 }
