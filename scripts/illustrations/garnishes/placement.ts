@@ -4,7 +4,7 @@ import { convertToDegrees, getEllipsePoint, spreadEvenly } from '../graphics/geo
 import { getClearance, getRadius } from '../graphics/profile';
 import { fillEllipse } from '../graphics/shapes';
 import type { Drawing } from '../graphics/svg';
-import { submergeDrawing } from '../liquid/liquid';
+import { submergeDrawing } from '../liquid/submersion';
 import type { Serving } from '../serving';
 import { getTopPoint, getTopRadius } from '../toppings/drink-top';
 import type { PieceDesign, RestingDesign, RimDesign, StalkDesign } from './garnish-designs';

@@ -13,8 +13,8 @@ import type { Random } from '../graphics/random';
 import { fillCircle, fillPath, fillRoundedPath, strokePath } from '../graphics/shapes';
 import type { Drawing } from '../graphics/svg';
 import { isTranslucent, type Serving } from '../serving';
-import { submergeDrawing } from './liquid';
 import { getRandomLiquidPoint } from './scattering';
+import { submergeDrawing } from './submersion';
 
 /** The radius of the circle around an unscaled cube. */
 const CUBE_RADIUS = 46;

@@ -1,44 +1,26 @@
-import type { IllustrationSpec } from '../../library/illustration-spec';
 import {
-  BLACK,
   brightenColor,
   darkenColor,
   fadeColor,
   fadeWhite,
   getColorDifference,
-  getLightness,
   lightenColor,
   mixColors,
   WHITE,
 } from '../graphics/color';
-import {
-  applyBlur,
-  applyClip,
-  applyMask,
-  applyOpacity,
-  repeatDrawing,
-} from '../graphics/compositing';
+import { applyBlur, applyClip, applyOpacity, repeatDrawing } from '../graphics/compositing';
 import {
   createHorizontalGradient,
   createRadialGradient,
   createVerticalGradient,
   type ColorStop,
 } from '../graphics/gradients';
-import { sliceProfile, traceFrontArc, traceFrontWall, traceSilhouette } from '../graphics/profile';
+import { getRadius, sliceProfile, traceSilhouette } from '../graphics/profile';
 import { fillCircle, fillEllipse, fillPath, strokePath } from '../graphics/shapes';
 import type { Drawing } from '../graphics/svg';
 import { getBottomColor, isTranslucent, type Serving } from '../serving';
 import { getRandomLiquidPoint } from './scattering';
 import { drawSurface } from './surface';
-
-/** The opacity of an object that is seen through a pale liquid. A dark liquid hides more. */
-const SUBMERGED_OPACITY: Record<IllustrationSpec['texture'], number> = {
-  clear: 0.68,
-  cloudy: 0.4,
-  creamy: 0,
-  speckled: 0,
-  frozen: 0,
-};
 
 const WATER_SHADE_COLOR = '#7CC6D6';
 
@@ -51,7 +33,8 @@ function getColorlessness({ spec, head }: Serving): number {
   return Math.max(0, 1 - (difference / 20) ** 2);
 }
 
-function fillBand({ vessel, surfaceY }: Serving, bottomY: number, color: string): Drawing {
+/** Fills the liquid from its surface down to `bottomY`. */
+export function fillBand({ vessel, surfaceY }: Serving, bottomY: number, color: string): Drawing {
   return fillPath(traceSilhouette(sliceProfile(vessel.cavity, surfaceY, bottomY)), color);
 }
 
@@ -161,31 +144,4 @@ export function drawLiquid(serving: Serving): Drawing {
     drawShading(serving),
     drawSurface(serving),
   ]);
-}
-
-/** Fades the part of `drawing` under the surface, to no less than `minOpacity`. */
-export function submergeDrawing(serving: Serving, drawing: Drawing, minOpacity = 0): Drawing {
-  const {
-    spec,
-    vessel: { cavity, isOpaque },
-    surfaceY,
-    surfaceRadius,
-    silhouette,
-    head,
-    topColor,
-  } = serving;
-  const transparency = SUBMERGED_OPACITY[spec.texture] * Math.sqrt(getLightness(topColor));
-  const opacity = isOpaque ? 0 : Math.max(minOpacity, transparency);
-  const waterline = `Q0 ${surfaceY + surfaceRadius * cavity.tilt * 0.6} ${-surfaceRadius} ${surfaceY}`;
-  const cover = [
-    applyClip(traceFrontWall(cavity, surfaceY - 1), [
-      fillPath(silhouette, lightenColor(BLACK, opacity)),
-      head !== undefined && fillBand(serving, surfaceY + head.height, BLACK),
-    ]),
-    fillPath(
-      traceFrontArc(cavity, surfaceY) + waterline,
-      lightenColor(BLACK, head ? 0 : opacity * 0.6),
-    ),
-  ];
-  return applyMask(cover, drawing);
 }
