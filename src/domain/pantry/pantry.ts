@@ -1,8 +1,4 @@
-import {
-  getAncestorIds,
-  isWaterOrIce,
-  type IngredientCatalog,
-} from '@domain/ingredients/ingredient-catalog';
+import { getAncestorIds, type IngredientCatalog } from '@domain/ingredients/ingredient-catalog';
 
 /** The ids of the ingredients that the user has, as returned by `resolveIngredientId`. */
 export type Pantry = readonly string[];

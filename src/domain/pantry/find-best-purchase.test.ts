@@ -1,0 +1,62 @@
+import fc from 'fast-check';
+
+import { NO_FILTERS } from '@domain/search/recipe-filters';
+import { buildDrink, buildIndex, SEARCH_CATALOG } from '@test/search-fixtures';
+
+import { matchPantry, type PantryResult } from './match-pantry';
+import type { Pantry } from './pantry';
+
+function matchDrinks(pantry: Pantry, lineNamesByDrink: string[][]): PantryResult {
+  const recipes = lineNamesByDrink.map((lineNames) => buildDrink('Drink', ...lineNames));
+  return matchPantry(buildIndex(...recipes), pantry, NO_FILTERS);
+}
+
+test('names the ingredient that makes the most additional drinks', () => {
+  const drinks = [['gin'], ['gin', 'mint'], ['mint'], ['rum'], ['rum', 'sugar'], ['rum', 'ginger']];
+
+  const { bestPurchase } = matchDrinks(['gin'], drinks);
+
+  expect(bestPurchase).toEqual({ ingredientId: 'mint', name: 'mint', recipeCount: 2 });
+});
+
+test('prefers limes to lime juice', () => {
+  const { bestPurchase } = matchDrinks([], [['lime juice']]);
+
+  expect(bestPurchase).toEqual({ ingredientId: 'lime', name: 'limes', recipeCount: 1 });
+});
+
+test('counts the drinks that a purchase makes as a kind and as a substitute', () => {
+  const { bestPurchase } = matchDrinks([], [['whiskey'], ['bourbon'], ['rye'], ['gin'], ['gin']]);
+
+  expect(bestPurchase).toMatchObject({ ingredientId: 'bourbon', recipeCount: 3 });
+});
+
+test('prefers a common ingredient to a rare kind of it', () => {
+  const { bestPurchase } = matchDrinks([], [['lime'], ['lime'], ['lime'], ['key lime']]);
+
+  expect(bestPurchase?.ingredientId).toBe('lime');
+});
+
+test('names nothing when no drink is one ingredient away', () => {
+  expect(matchDrinks(['gin'], [['gin'], ['rum', 'mint']]).bestPurchase).toBeNull();
+});
+
+test('counts exactly the drinks that become ready after the purchase', () => {
+  const ids = SEARCH_CATALOG.ingredients.map(({ id }) => id);
+  const drinkArbitrary = fc.shuffledSubarray(ids, { minLength: 1, maxLength: 3 });
+
+  const property = fc.property(
+    fc.subarray(ids, { maxLength: 10 }),
+    fc.array(drinkArbitrary, { minLength: 30, maxLength: 40 }),
+    (pantry, drinks) => {
+      const { ready, bestPurchase } = matchDrinks(pantry, drinks);
+      const nextPantry = bestPurchase ? [...pantry, bestPurchase.ingredientId] : pantry;
+
+      const addedCount = matchDrinks(nextPantry, drinks).ready.length - ready.length;
+
+      expect(bestPurchase?.recipeCount ?? 0).toBe(addedCount);
+    },
+  );
+
+  fc.assert(property, { seed: 1, numRuns: 200 });
+});
