@@ -22,4 +22,9 @@ export const browserPhotoPicker: PhotoPicker = {
   getPendingUris(): Promise<string[]> {
     return Promise.resolve([]);
   },
+
+  // A page cannot open the browser's settings.
+  openPermissionSettings(): void {
+    window.alert('Allow the camera in this site’s settings, beside the address bar.');
+  },
 };

@@ -5,7 +5,6 @@ import { loadLibrary } from '@infrastructure/device/load-library';
 import { playTimerAlert } from '@infrastructure/device/timer-alert';
 import { jszipArchiver } from '@infrastructure/zip/jszip-archiver';
 
-import { version } from '../../package.json';
 import { browserExportStorage } from './browser-export-storage';
 import { browserFilePicker } from './browser-file-picker';
 import { browserKeyValueStorage } from './browser-key-value-storage';
@@ -13,6 +12,7 @@ import { browserPdfRenderer } from './browser-pdf-renderer';
 import { browserPhotoPicker } from './browser-photo-picker';
 import { openBrowserPhotoStorage } from './browser-photo-storage';
 import { browserShareService } from './browser-share-service';
+import { version } from '../../package.json';
 
 export async function createBrowserServices(): Promise<AppServices> {
   return {

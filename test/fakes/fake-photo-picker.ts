@@ -9,6 +9,7 @@ export class FakePhotoPicker implements PhotoPicker {
   /** The result of the next `getPendingUris` call. */
   pendingUris: string[] = [];
   isCameraDenied = false;
+  hasOpenedSettings = false;
 
   async takePhoto(): Promise<string[]> {
     if (this.isCameraDenied) {
@@ -25,5 +26,9 @@ export class FakePhotoPicker implements PhotoPicker {
     const uris = this.pendingUris;
     this.pendingUris = [];
     return uris;
+  }
+
+  openPermissionSettings(): void {
+    this.hasOpenedSettings = true;
   }
 }

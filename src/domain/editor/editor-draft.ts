@@ -9,6 +9,8 @@ export const recipeFormValuesSchema = z.object({
   name: z.string(),
   category: categoryIdSchema.nullable(),
   tags: z.array(z.string()),
+  /** A tag that is typed but not yet submitted. */
+  tagText: z.string(),
   alcoholic: z.boolean(),
   glass: z.string(),
   servings: z.int(),

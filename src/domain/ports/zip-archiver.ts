@@ -21,6 +21,6 @@ export interface ZipEntry {
 export interface ZipArchiver {
   /** Stores each source uncompressed, and reads it only when the output reaches it. */
   writeArchive(sources: readonly ZipSource[], writeChunk: WriteChunk): Promise<void>;
-  /** Lists the files without unpacking them. Rejects with `InvalidBackupError`. */
-  listEntries(archiveBytes: Uint8Array): Promise<ZipEntry[]>;
+  /** Lists the entries without unpacking them. Throws `InvalidBackupError`. */
+  listEntries(archive: Uint8Array): ZipEntry[];
 }

@@ -79,3 +79,7 @@ export type Recipe = BuiltInRecipe | PersonalRecipe;
 export function isPersonalRecipe(recipe: Recipe): recipe is PersonalRecipe {
   return 'photos' in recipe;
 }
+
+export function getRecipePhotos(recipe: Recipe): readonly Photo[] {
+  return isPersonalRecipe(recipe) ? recipe.photos : [];
+}

@@ -5,6 +5,7 @@ import {
   requestCameraPermissionsAsync,
   type ImagePickerResult,
 } from 'expo-image-picker';
+import { Linking } from 'react-native';
 
 import { CameraPermissionError } from '@domain/errors';
 import type { PhotoPicker } from '@domain/ports/photo-picker';
@@ -51,5 +52,9 @@ export const devicePhotoPicker: PhotoPicker = {
   async getPendingUris(): Promise<string[]> {
     const result = await getPendingResultAsync();
     return result !== null && 'canceled' in result ? getUris(result) : [];
+  },
+
+  openPermissionSettings(): void {
+    void Linking.openSettings();
   },
 };

@@ -49,9 +49,9 @@ test('numbers the steps', () => {
 });
 
 test('marks an optional ingredient after its note', () => {
-  const line = buildIngredientLine({ name: 'Mint', note: 'To garnish', isOptional: true });
+  const line = buildIngredientLine({ name: 'Mint', note: 'Torn', isOptional: true });
 
-  expect(renderCardText({ ingredients: [line] })).toContain('Mint To garnish · Optional');
+  expect(renderCardText({ ingredients: [line] })).toContain('Mint Torn · Optional');
 });
 
 test('prints the caption of an amount', () => {

@@ -5,6 +5,7 @@ import {
   type AmountOptions,
 } from '@domain/measurements/format-ingredient-amount';
 import { CATEGORY_LABELS } from '@domain/recipes/category';
+import { formatLineNote } from '@domain/recipes/format-line-note';
 import { isPersonalRecipe, type IngredientLine, type Recipe } from '@domain/recipes/recipe';
 import { formatMinutes } from '@domain/text/format-time';
 import { CATEGORY_COLORS } from '@presentation/theme/colors';
@@ -56,7 +57,7 @@ function renderIngredient(line: IngredientLine, amountOptions: AmountOptions): s
   const amount = isNumeric
     ? `<strong>${escapeHtml(text)}</strong>`
     : `<span class="advice">${escapeHtml(text)}</span>`;
-  const note = [line.note, line.isOptional ? 'Optional' : ''].filter(Boolean).join(' · ');
+  const note = formatLineNote(line);
   return `<li>
     <div class="ingredient-name">${escapeHtml(line.name)}${renderCaption(note)}</div>
     <div class="amount">${amount}${renderCaption(caption)}</div>

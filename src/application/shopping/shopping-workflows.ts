@@ -1,0 +1,36 @@
+import type { AppContext } from '@application/app-context';
+import {
+  addShoppingItems,
+  moveBoughtItemsToPantry,
+  removeShoppingItem,
+  setItemBought,
+  type ShoppingList,
+} from '@domain/shopping/shopping-list';
+
+export function addToShoppingList(app: AppContext, items: ShoppingList): Promise<void> {
+  return app.commitChange(({ shoppingList }) => ({
+    shoppingList: addShoppingItems(shoppingList, items),
+  }));
+}
+
+export function removeFromShoppingList(app: AppContext, ingredientId: string): Promise<void> {
+  return app.commitChange(({ shoppingList }) => ({
+    shoppingList: removeShoppingItem(shoppingList, ingredientId),
+  }));
+}
+
+export function markItemBought(
+  app: AppContext,
+  ingredientId: string,
+  isBought: boolean,
+): Promise<void> {
+  return app.commitChange(({ shoppingList }) => ({
+    shoppingList: setItemBought(shoppingList, ingredientId, isBought),
+  }));
+}
+
+export function transferBoughtItems(app: AppContext): Promise<void> {
+  return app.commitChange(({ shoppingList, pantry }) =>
+    moveBoughtItemsToPantry(shoppingList, pantry),
+  );
+}

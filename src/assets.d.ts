@@ -1,0 +1,4 @@
+declare module '*.webp' {
+  const moduleId: number;
+  export default moduleId;
+}

@@ -1,0 +1,34 @@
+import type { PersonalRecipe } from '@domain/recipes/recipe';
+import { compareText } from '@domain/text/compare-text';
+import { normalizeText } from '@domain/text/normalize-text';
+
+import type { Collection } from './collection';
+
+export interface CollectionWithRecipes {
+  collection: Collection;
+  recipes: PersonalRecipe[];
+}
+
+/** Returns a copy of `collections`, A-Z. */
+export function sortCollections(collections: readonly Collection[]): Collection[] {
+  return collections
+    .map((collection) => ({ collection, sortKey: normalizeText(collection.name) }))
+    .sort((a, b) => compareText(a.sortKey, b.sortKey))
+    .map(({ collection }) => collection);
+}
+
+/** Returns `collections` A-Z, each with its members in the order of `recipes`. */
+export function groupRecipesByCollection(
+  collections: readonly Collection[],
+  recipes: readonly PersonalRecipe[],
+): CollectionWithRecipes[] {
+  const groups = new Map<string, CollectionWithRecipes>(
+    sortCollections(collections).map((collection) => [collection.id, { collection, recipes: [] }]),
+  );
+  for (const recipe of recipes) {
+    for (const collectionId of recipe.collectionIds) {
+      groups.get(collectionId)?.recipes.push(recipe);
+    }
+  }
+  return [...groups.values()];
+}

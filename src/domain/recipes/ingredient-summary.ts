@@ -1,0 +1,34 @@
+import {
+  findIngredient,
+  isWaterOrIce,
+  type IngredientCatalog,
+} from '@domain/ingredients/ingredient-catalog';
+import { capitalize } from '@domain/text/capitalize';
+
+import type { RecipeContent } from './recipe';
+
+const SUMMARY_NAME_COUNT = 3;
+
+/** Returns `name` as written in the middle of a sentence: "lime juice", but "Campari". */
+export function formatInlineName(catalog: IngredientCatalog, name: string): string {
+  const ingredient = findIngredient(catalog, name);
+  if (ingredient === undefined) {
+    return name;
+  }
+  const lowercaseName = name.toLowerCase();
+  const spelling =
+    ingredient.aliases.find((alias) => alias.toLowerCase() === lowercaseName) ?? ingredient.name;
+  const isProperNoun = spelling === capitalize(spelling);
+  return isProperNoun ? name : name.charAt(0).toLowerCase() + name.slice(1);
+}
+
+/** Returns the defining ingredients of `recipe`: "White rum, lime juice, mint". */
+export function summarizeIngredients(recipe: RecipeContent, catalog: IngredientCatalog): string {
+  const definingLines = recipe.ingredients.filter(
+    (line) => !line.isOptional && !isWaterOrIce(findIngredient(catalog, line.name)),
+  );
+  const names = (definingLines.length > 0 ? definingLines : recipe.ingredients)
+    .slice(0, SUMMARY_NAME_COUNT)
+    .map((line) => formatInlineName(catalog, line.name));
+  return capitalize([...new Set(names)].join(', '));
+}

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { Icon } from '@presentation/components/base/icon';
+import { Text } from '@presentation/components/base/text';
+import { createThemedStyles } from '@presentation/theme/theme';
+import { RADII, SIZES, SPACING } from '@presentation/theme/tokens';
+
+interface FieldMessageProps {
+  message: string | undefined;
+  severity?: 'error' | 'warning';
+}
+
+export function FieldMessage({ message, severity = 'error' }: FieldMessageProps): ReactNode {
+  const styles = useFieldStyles();
+  if (message === undefined) {
+    return null;
+  }
+  const isError = severity === 'error';
+  return (
+    <View accessible role="alert" aria-label={message} aria-live="polite" style={styles.message}>
+      <Icon
+        name={isError ? 'alert-circle' : 'warning'}
+        size="sm"
+        color={isError ? 'error' : 'favorite'}
+      />
+      <Text
+        variant="captionStrong"
+        color={isError ? 'error' : 'textSecondary'}
+        style={styles.messageText}
+      >
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+interface FieldProps {
+  label: string;
+  errorMessage?: string | undefined;
+  style?: StyleProp<ViewStyle>;
+  /** The control, which carries its own accessibility label. */
+  children: ReactNode;
+}
+
+export function Field({ label, errorMessage, style, children }: FieldProps): ReactNode {
+  const styles = useFieldStyles();
+  return (
+    <View style={[styles.field, style]}>
+      <Text aria-hidden variant="captionStrong" color="textSecondary">
+        {label}
+      </Text>
+      {children}
+      <FieldMessage message={errorMessage} />
+    </View>
+  );
+}
+
+export const useFieldStyles = createThemedStyles((colors) => ({
+  field: { gap: SPACING.xs },
+  outline: {
+    minHeight: SIZES.field,
+    paddingHorizontal: SPACING.md,
+    backgroundColor: colors.surface,
+    borderColor: colors.outline,
+    borderRadius: RADII.field,
+    borderWidth: 1,
+  },
+  focused: { borderColor: colors.primary, outlineColor: colors.primary, outlineWidth: 1 },
+  invalid: { borderColor: colors.error, outlineColor: colors.error },
+  message: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  messageText: { flex: 1 },
+}));

@@ -1,0 +1,99 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@presentation/components/base/icon-button';
+import { Text } from '@presentation/components/base/text';
+import { SCRIM_COLOR } from '@presentation/theme/colors';
+import { createThemedStyles } from '@presentation/theme/theme';
+import { DURATIONS_MS, RADII, SPACING } from '@presentation/theme/tokens';
+import { usePageLayout } from '@presentation/theme/use-page-layout';
+
+import { useOverlay } from './overlay-provider';
+
+const ANIMATION_CONFIG = { duration: DURATIONS_MS.long };
+
+function Backdrop({ style, ...props }: BottomSheetBackdropProps): ReactNode {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      style={[style, { backgroundColor: SCRIM_COLOR }]}
+    />
+  );
+}
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Rendered in a portal, outside the navigation and form contexts of the caller. */
+  children: ReactNode;
+}
+
+/** A bottom sheet that is open for as long as it is mounted. */
+export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const { pageMargin } = usePageLayout();
+  const modalRef = useRef<BottomSheetModal>(null);
+
+  useOverlay(onClose);
+  useEffect(() => modalRef.current?.present(), []);
+
+  function handleDismiss(): void {
+    // onDismiss also fires after the closing animation that follows an unmount.
+    if (modalRef.current !== null) {
+      onClose();
+    }
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // The default groups the sheet into one element, which hides its controls from VoiceOver.
+      accessible={false}
+      animationConfigs={ANIMATION_CONFIG}
+      backdropComponent={Backdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      maxDynamicContentSize={height - insets.top - SPACING.xl}
+      onDismiss={handleDismiss}
+      style={{ marginHorizontal: pageMargin - SPACING.lg }}
+    >
+      <BottomSheetScrollView>
+        <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
+          <View style={styles.header}>
+            <Text role="heading" variant="subtitle" numberOfLines={2} style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  background: {
+    backgroundColor: colors.background,
+    borderColor: colors.border,
+    borderRadius: RADII.sheet,
+    borderWidth: 1,
+  },
+  handle: { width: 36, backgroundColor: colors.outline },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+
+import { saveEditorDraft } from '@application/recipes/recipe-workflows';
+import { findEditedRecipe } from '@domain/editor/draft-recipe';
+import type { EditorDraft } from '@domain/editor/editor-draft';
+import { Button } from '@presentation/components/base/button';
+import { Dialog } from '@presentation/components/overlays/dialog';
+import { showSaveError } from '@presentation/components/overlays/toast';
+import { useApp, useAppState } from '@presentation/hooks/use-app';
+
+interface DraftDialogProps {
+  draft: EditorDraft;
+  onContinue: () => void;
+  onDiscarded: () => void;
+  /** Keeps the draft. */
+  onClose: () => void;
+}
+
+export function DraftDialog({
+  draft,
+  onContinue,
+  onDiscarded,
+  onClose,
+}: DraftDialogProps): ReactNode {
+  const app = useApp();
+  const recipesById = useAppState((state) => state.recipesById);
+  const name = draft.values.name.trim();
+  const isCopy =
+    draft.baseRecipe !== null && findEditedRecipe(recipesById, draft.baseRecipe) === undefined;
+  const message = `You were working on ${name === '' ? 'a recipe' : `“${name}”`} when Brimful closed.`;
+  return (
+    <Dialog
+      artwork="noRecipes"
+      title="Finish your recipe?"
+      message={
+        isCopy
+          ? `${message} The original has since changed or gone, so this will be saved as a copy.`
+          : message
+      }
+      onClose={onClose}
+    >
+      <Button label="Continue editing" onPress={onContinue} />
+      <Button
+        label="Discard draft"
+        variant="secondary"
+        onPress={() => saveEditorDraft(app, null).then(onDiscarded, showSaveError)}
+      />
+      <Button label="Not now" variant="plain" onPress={onClose} />
+    </Dialog>
+  );
+}

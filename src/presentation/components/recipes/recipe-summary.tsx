@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CATEGORY_LABELS } from '@domain/recipes/category';
+import { summarizeIngredients } from '@domain/recipes/ingredient-summary';
+import { isPersonalRecipe, type Recipe } from '@domain/recipes/recipe';
+import { formatMinutes } from '@domain/text/format-time';
+import { Text } from '@presentation/components/base/text';
+import { useAppState } from '@presentation/hooks/use-app';
+import { SPACING } from '@presentation/theme/tokens';
+import { usePageLayout } from '@presentation/theme/use-page-layout';
+
+import { RecipeThumbnail } from './recipe-image';
+
+const FEATURED_THUMBNAIL_SIZE = 92;
+
+interface RecipeFootnoteProps {
+  recipe: Recipe;
+  hasCategory?: boolean;
+  hasOwner?: boolean;
+}
+
+/** "Cocktails · 5 min", or "My recipe · 5 min" for a personal recipe. */
+export function RecipeFootnote({
+  recipe,
+  hasCategory = true,
+  hasOwner = true,
+}: RecipeFootnoteProps): ReactNode {
+  const isPersonal = hasOwner && isPersonalRecipe(recipe);
+  const hasPrepTime = recipe.prepMinutes > 0;
+  return (
+    <>
+      {isPersonal && (
+        <Text variant="footnote" color="primary">
+          My recipe
+        </Text>
+      )}
+      {!isPersonal && hasCategory && CATEGORY_LABELS[recipe.category]}
+      {hasPrepTime && (isPersonal || hasCategory) && ' · '}
+      {hasPrepTime && formatMinutes(recipe.prepMinutes)}
+    </>
+  );
+}
+
+/** `title`, `caption` and `footnote` are inline text that replaces the default of that line. */
+export interface RecipeSummaryProps {
+  recipe: Recipe;
+  title?: ReactNode;
+  caption?: ReactNode;
+  footnote?: ReactNode;
+  isFeatured?: boolean;
+}
+
+export function RecipeSummary({
+  recipe,
+  title,
+  caption,
+  footnote,
+  isFeatured = false,
+}: RecipeSummaryProps): ReactNode {
+  const catalog = useAppState((state) => state.recipeIndex.catalog);
+  const { hasLargeText } = usePageLayout();
+  return (
+    <View style={styles.summary}>
+      <RecipeThumbnail
+        recipe={recipe}
+        style={isFeatured && !hasLargeText && styles.featuredThumbnail}
+      />
+      <View style={styles.text}>
+        <Text
+          variant={isFeatured ? 'heading' : 'rowTitle'}
+          numberOfLines={hasLargeText ? undefined : 2}
+        >
+          {title ?? recipe.name}
+        </Text>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={isFeatured || hasLargeText ? 2 : 1}
+        >
+          {caption ?? summarizeIngredients(recipe, catalog)}
+        </Text>
+        <Text variant="footnote" color="textSecondary" style={styles.footnote}>
+          {footnote ?? <RecipeFootnote recipe={recipe} />}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  featuredThumbnail: { width: FEATURED_THUMBNAIL_SIZE },
+  text: { flex: 1 },
+  footnote: { marginTop: SPACING.xs },
+});

@@ -1,0 +1,67 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CATEGORY_LABELS, type CategoryId } from '@domain/recipes/category';
+import { formatCount } from '@domain/text/format-count';
+import { CategoryGradient } from '@presentation/components/base/category-gradient';
+import { Text } from '@presentation/components/base/text';
+import { CATEGORY_IMAGES } from '@presentation/images/recipe-images';
+import { CATEGORY_COLORS } from '@presentation/theme/colors';
+import { RADII, SPACING } from '@presentation/theme/tokens';
+import { usePageLayout } from '@presentation/theme/use-page-layout';
+
+export const CATEGORY_HERO_HEIGHT = 156;
+
+interface CategoryHeroProps {
+  category: CategoryId;
+  recipeCount: number;
+}
+
+export function CategoryHero({ category, recipeCount }: CategoryHeroProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const { pageMargin, contentWidth, hasLargeText } = usePageLayout();
+  const labelStyle = { color: CATEGORY_COLORS[category].label };
+  const imageSize = Math.min(CATEGORY_HERO_HEIGHT - SPACING.sm, contentWidth * 0.42);
+  return (
+    <CategoryGradient
+      category={category}
+      style={[
+        styles.hero,
+        {
+          minHeight: insets.top + CATEGORY_HERO_HEIGHT,
+          marginHorizontal: -pageMargin,
+          paddingHorizontal: pageMargin,
+        },
+      ]}
+    >
+      {!hasLargeText && (
+        <Image
+          aria-hidden
+          source={CATEGORY_IMAGES[category]}
+          style={[
+            styles.image,
+            { width: imageSize, height: imageSize, right: pageMargin + imageSize / 5 },
+          ]}
+        />
+      )}
+      <Text role="heading" variant="title" style={labelStyle}>
+        {CATEGORY_LABELS[category]}
+      </Text>
+      <Text aria-live="polite" style={labelStyle}>
+        {formatCount(recipeCount, 'drink')}
+      </Text>
+    </CategoryGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    justifyContent: 'flex-end',
+    paddingBottom: SPACING.lg,
+    borderBottomLeftRadius: RADII.sheet,
+    borderBottomRightRadius: RADII.sheet,
+  },
+  image: { position: 'absolute', bottom: 0 },
+});

@@ -1,0 +1,66 @@
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import type { Recipe } from '@domain/recipes/recipe';
+import { Icon } from '@presentation/components/base/icon';
+import { Text } from '@presentation/components/base/text';
+import { FavoriteButton } from '@presentation/components/recipes/favorite-button';
+import { RecipeRow } from '@presentation/components/recipes/recipe-row';
+import { createThemedStyles } from '@presentation/theme/theme';
+import { RADII, SPACING } from '@presentation/theme/tokens';
+
+const ACTION_WIDTH = 88;
+const ACCESSIBILITY_ACTIONS = [{ name: 'remove', label: 'Remove from Favorites' }];
+
+function RemoveIndicator(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.indicator}>
+      <Icon name="star-outline" color="onError" />
+      <Text variant="footnote" color="onError" allowFontScaling={false}>
+        Remove
+      </Text>
+    </View>
+  );
+}
+
+interface FavoriteRowProps {
+  recipe: Recipe;
+  onRemove: () => void;
+}
+
+export function FavoriteRow({ recipe, onRemove }: FavoriteRowProps): ReactNode {
+  const swipeableRef = useRef<SwipeableMethods>(null);
+
+  // The list recycles a swiped row for another recipe.
+  useLayoutEffect(() => swipeableRef.current?.reset(), [recipe.id]);
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      rightThreshold={ACTION_WIDTH}
+      renderRightActions={() => <RemoveIndicator />}
+      onSwipeableWillOpen={onRemove}
+    >
+      <RecipeRow
+        recipe={recipe}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={onRemove}
+        trailingAction={<FavoriteButton recipe={recipe} onToggle={onRemove} />}
+      />
+    </Swipeable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  indicator: {
+    width: ACTION_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: SPACING.sm,
+    marginLeft: SPACING.sm,
+    borderRadius: RADII.card,
+    backgroundColor: colors.error,
+  },
+}));

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+
+import { addToShoppingList } from '@application/shopping/shopping-workflows';
+import type { Recipe } from '@domain/recipes/recipe';
+import { createRecipeShoppingItems, listItemsToBuy } from '@domain/shopping/create-shopping-items';
+import { formatCount } from '@domain/text/format-count';
+import { setMembership } from '@domain/user-data/set-membership';
+import { Button } from '@presentation/components/base/button';
+import { CardList } from '@presentation/components/base/card';
+import { Text } from '@presentation/components/base/text';
+import { Sheet } from '@presentation/components/overlays/sheet';
+import { showSaveError, showToast } from '@presentation/components/overlays/toast';
+import { ShoppingItemCheckbox } from '@presentation/components/shopping/shopping-item-checkbox';
+import { useApp, useAppState } from '@presentation/hooks/use-app';
+import { useExclusiveAction } from '@presentation/hooks/use-exclusive-action';
+
+interface AddToListSheetProps {
+  recipe: Recipe;
+  servings: number;
+  onClose: () => void;
+}
+
+export function AddToListSheet({ recipe, servings, onClose }: AddToListSheetProps): ReactNode {
+  const app = useApp();
+  const navigation = useNavigation();
+  const catalog = useAppState((state) => state.recipeIndex.catalog);
+  const pantry = useAppState((state) => state.pantry);
+  const items = createRecipeShoppingItems(catalog, recipe, servings);
+  const [selectedIds, setSelectedIds] = useState(() =>
+    listItemsToBuy(catalog, items, pantry).map((item) => item.ingredientId),
+  );
+  const selectedItems = items.filter((item) => selectedIds.includes(item.ingredientId));
+  const countText = formatCount(selectedItems.length, 'item');
+
+  function showConfirmation(): void {
+    onClose();
+    showToast({
+      title: `Added ${countText}`,
+      action: { label: 'View list', onPress: () => navigation.navigate('ShoppingList') },
+    });
+  }
+
+  const [addSelectedItems] = useExclusiveAction(() =>
+    addToShoppingList(app, selectedItems).then(showConfirmation, showSaveError),
+  );
+
+  return (
+    <Sheet title="Add to shopping list" onClose={onClose}>
+      <Text color="textSecondary">
+        For {formatCount(servings, 'serving')}. Tick what you need to buy.
+      </Text>
+      <CardList>
+        {items.map((item) => (
+          <ShoppingItemCheckbox
+            key={item.ingredientId}
+            item={item}
+            caption={pantry.includes(item.ingredientId) ? 'In your pantry' : ''}
+            isChecked={selectedIds.includes(item.ingredientId)}
+            onChange={(isChecked) =>
+              setSelectedIds(setMembership(selectedIds, item.ingredientId, isChecked))
+            }
+          />
+        ))}
+      </CardList>
+      <Button
+        label={`Add ${countText}`}
+        icon="cart-outline"
+        disabled={selectedItems.length === 0}
+        onPress={addSelectedItems}
+      />
+    </Sheet>
+  );
+}

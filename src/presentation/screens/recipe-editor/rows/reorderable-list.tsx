@@ -1,0 +1,93 @@
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import DraggableFlatList, { type DragEndParams } from 'react-native-draggable-flatlist';
+import type { FlatList } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { usePagePadding } from '@presentation/components/layout/page-scroll-view';
+
+import { useFocusTracker } from '../focus/focus-tracker';
+
+/** Without an activation distance, the drag gesture takes every touch from the scroll view. */
+const DRAG_ACTIVATION_DISTANCE = 20;
+
+export interface DragState {
+  startDrag: () => void;
+  isDragging: boolean;
+}
+
+export interface ListItem {
+  key: string;
+  renderContent: (dragState: DragState) => ReactNode;
+  /** Moves the item by `offset` rows, as far as its section allows, and returns the actual offset. */
+  moveBy?: (offset: number) => number;
+}
+
+interface ReorderableListProps {
+  items: ListItem[];
+  header: ReactElement;
+  footer: ReactElement;
+}
+
+/**
+ * The editor's scroll view, and the only user of draggable-flatlist. The library's nested lists
+ * do not work on the New Architecture, so both reorderable sections share this one list.
+ */
+export function ReorderableList({ items, header, footer }: ReorderableListProps): ReactNode {
+  const focusTracker = useFocusTracker();
+  const pagePadding = usePagePadding();
+  const isMotionReduced = useReducedMotion();
+  const listRef = useRef<FlatList<ListItem>>(null);
+  const scrollOffsetRef = useRef(0);
+  const [remountCount, setRemountCount] = useState(0);
+
+  function scrollBy(distance: number): void {
+    listRef.current?.scrollToOffset({
+      offset: Math.max(0, scrollOffsetRef.current + distance),
+      animated: !isMotionReduced,
+    });
+  }
+
+  function handleDragEnd({ from, to }: DragEndParams<ListItem>): void {
+    const actualOffset = items[from]?.moveBy?.(to - from);
+    // A cell keeps its drag translation until its layout changes, which a clamped move may not do.
+    if (actualOffset !== to - from) {
+      setRemountCount(remountCount + 1);
+    }
+  }
+
+  return (
+    <View
+      ref={(viewport) => focusTracker.setScrollContainer(viewport && { viewport, scrollBy })}
+      // The viewport shrinks when the keyboard opens.
+      onLayout={focusTracker.scrollToActiveAnchor}
+      style={styles.fill}
+    >
+      <DraggableFlatList
+        ref={listRef}
+        data={items}
+        extraData={remountCount}
+        keyExtractor={(item) => `${item.key}:${remountCount}`}
+        renderItem={({ item, drag, isActive }) =>
+          item.renderContent({ startDrag: drag, isDragging: isActive })
+        }
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        // Every row stays mounted, so that Return and Save can reach any input.
+        initialNumToRender={items.length}
+        activationDistance={DRAG_ACTIVATION_DISTANCE}
+        keyboardShouldPersistTaps="handled"
+        onDragEnd={handleDragEnd}
+        onScrollOffsetChange={(offset) => {
+          scrollOffsetRef.current = offset;
+        }}
+        containerStyle={styles.fill}
+        contentContainerStyle={pagePadding}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

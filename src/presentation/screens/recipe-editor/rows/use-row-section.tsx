@@ -1,0 +1,91 @@
+import { useState, type ComponentType } from 'react';
+import { useFieldArray } from 'react-hook-form';
+
+import type { RecipeFormValues } from '@domain/editor/editor-draft';
+
+import { useFocusTracker } from '../focus/focus-tracker';
+import { useRecipeForm, type TextFieldName } from '../use-recipe-form';
+import type { ListItem } from './reorderable-list';
+import type { RowProps } from './row-card';
+
+type SectionName = 'ingredients' | 'steps';
+type Row = RecipeFormValues[SectionName][number];
+
+interface RowSectionOptions {
+  name: SectionName;
+  blankRow: Row;
+  RowComponent: ComponentType<RowProps>;
+  getFirstInputName: (rowIndex: number) => TextFieldName;
+}
+
+interface RowSection {
+  items: ListItem[];
+  appendRow: () => void;
+  replaceRows: (rows: Row[]) => void;
+}
+
+/** Manages the rows of the ingredient section or of the step section. */
+export function useRowSection({
+  name,
+  blankRow,
+  RowComponent,
+  getFirstInputName,
+}: RowSectionOptions): RowSection {
+  const { control, setFocus } = useRecipeForm();
+  const focusTracker = useFocusTracker();
+  const { fields, append, move, remove, replace } = useFieldArray({ control, name });
+  const [appendedRowIndex, setAppendedRowIndex] = useState<number | null>(null);
+
+  function appendRow(): void {
+    setAppendedRowIndex(fields.length);
+    append(blankRow, { shouldFocus: false });
+  }
+
+  /** Focus is tracked by row index, so it must be cleared before indexes change. */
+  function clearFocus(): void {
+    setAppendedRowIndex(null);
+    focusTracker.clearFocus();
+  }
+
+  function moveRow(rowIndex: number, offset: number): number {
+    const targetIndex = Math.min(fields.length - 1, Math.max(0, rowIndex + offset));
+    clearFocus();
+    move(rowIndex, targetIndex);
+    return targetIndex - rowIndex;
+  }
+
+  function removeRow(rowIndex: number): void {
+    clearFocus();
+    remove(rowIndex);
+  }
+
+  function replaceRows(rows: Row[]): void {
+    clearFocus();
+    replace(rows);
+  }
+
+  function focusOrAppendRow(rowIndex: number): void {
+    if (rowIndex < fields.length) {
+      setFocus(getFirstInputName(rowIndex));
+    } else {
+      appendRow();
+    }
+  }
+
+  const items = fields.map((field, rowIndex): ListItem => ({
+    key: field.id,
+    moveBy: (offset) => moveRow(rowIndex, offset),
+    renderContent: (dragState) => (
+      <RowComponent
+        {...dragState}
+        rowIndex={rowIndex}
+        shouldAutoFocus={rowIndex === appendedRowIndex}
+        onMove={(offset) => moveRow(rowIndex, offset)}
+        onRemove={() => removeRow(rowIndex)}
+        onNext={() => focusOrAppendRow(rowIndex + 1)}
+      />
+    ),
+  }));
+
+  return { items, appendRow, replaceRows };
+}
