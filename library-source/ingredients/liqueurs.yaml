@@ -393,3 +393,9 @@
   abv: 40
   description: Cacao and spice bitters that suit aged tequila and rum.
   substituteIds: [aromatic-bitters]
+
+- id: pimms-no-1
+  name: Pimm's No. 1
+  aliases: [Pimm's, fruit cup liqueur]
+  abv: 25
+  description: A tea-colored English gin liqueur with bitter orange and spice, made for long summer drinks.
