@@ -25,6 +25,12 @@ test('prefers limes to lime juice', () => {
   expect(bestPurchase).toEqual({ ingredientId: 'lime', name: 'limes', recipeCount: 1 });
 });
 
+test('prefers a syrup to a source that no recipe names', () => {
+  const { bestPurchase } = matchDrinks(['sugar'], [['ginger syrup']]);
+
+  expect(bestPurchase?.ingredientId).toBe('ginger-syrup');
+});
+
 test('counts the drinks that a purchase makes as a kind and as a substitute', () => {
   const { bestPurchase } = matchDrinks([], [['whiskey'], ['bourbon'], ['rye'], ['gin'], ['gin']]);
 

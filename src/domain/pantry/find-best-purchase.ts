@@ -1,4 +1,4 @@
-import { getEntryIndexes, getUseCount } from '@domain/search/ingredient-usage';
+import { getEntryIndexes, getLineCount } from '@domain/search/ingredient-usage';
 import { getKnownIngredientName } from '@domain/search/known-ingredients';
 import { filterEntries, type RecipeFilters } from '@domain/search/recipe-filters';
 import type { RecipeIndex } from '@domain/search/recipe-index';
@@ -65,7 +65,10 @@ function countCompletedMatches(
   return matchCounts;
 }
 
-/** A tie goes to the more widely used ingredient, and then to limes over lime juice. */
+/**
+ * A tie goes to what people buy: first what is sold by the piece (limes over lime juice), then what
+ * recipes name most often (grenadine over pomegranate juice).
+ */
 function findBestPurchaseId(context: PurchaseContext): string | undefined {
   const { index, matches } = context;
   const matchCounts = new Map<string, number>();
@@ -80,10 +83,10 @@ function findBestPurchaseId(context: PurchaseContext): string | undefined {
     .filter((id) => matchCounts.get(id) === maxMatchCount)
     .map((id) => ({
       id,
-      useCount: getUseCount(index, id),
-      sourceCount: index.catalog.ingredientsById.get(id)?.madeFromIds.length ?? 0,
+      isSoldByPiece: index.catalog.ingredientsById.get(id)?.pieceNames !== undefined,
+      lineCount: getLineCount(index, id),
     }))
-    .sort((a, b) => b.useCount - a.useCount || a.sourceCount - b.sourceCount);
+    .sort((a, b) => Number(b.isSoldByPiece) - Number(a.isSoldByPiece) || b.lineCount - a.lineCount);
   return bestCandidate?.id;
 }
 

@@ -48,12 +48,13 @@ test('lists a pantry ingredient that no recipe names', () => {
   ]);
 });
 
-test('offers the most used basic ingredients as starters', () => {
+test('offers the staples that recipes use as starters, then the most used basic ingredients', () => {
   const index = buildIndex(
-    buildDrink('Daiquiri', 'rum', 'lime juice', 'simple syrup', 'ice'),
-    buildDrink('Limeade', 'lime juice', 'sugar', 'ice'),
-    buildDrink('Rickey', 'gin', 'lime', 'ice'),
+    buildDrink('Milano Torino', 'Campari', 'sweet vermouth', 'ice'),
+    buildDrink('Vermouth Sour', 'sweet vermouth', 'lime juice', 'ice'),
   );
 
-  expect(listStarterIngredients(index, 2).map(({ name }) => name)).toEqual(['lime', 'sugar']);
+  const names = listStarterIngredients(index, 9).map(({ name }) => name);
+
+  expect(names).toEqual(['lime', 'sweet vermouth', 'Campari']);
 });

@@ -2,7 +2,7 @@ import {
   groupByIngredientCategory,
   type IngredientGroup,
 } from '@domain/ingredients/group-by-ingredient-category';
-import { isWaterOrIce } from '@domain/ingredients/ingredient-catalog';
+import { findIngredient, isWaterOrIce } from '@domain/ingredients/ingredient-catalog';
 import { getUseCount } from '@domain/search/ingredient-usage';
 import {
   createKnownIngredient,
@@ -13,6 +13,34 @@ import {
 import type { RecipeIndex } from '@domain/search/recipe-index';
 
 import type { Pantry } from './pantry';
+
+/** What homes commonly have. Use counts alone would favor bar ingredients and garnishes. */
+const STAPLE_NAMES = [
+  'lemon',
+  'lime',
+  'orange',
+  'banana',
+  'strawberries',
+  'mint',
+  'ginger',
+  'milk',
+  'yogurt',
+  'vanilla ice cream',
+  'sugar',
+  'honey',
+  'salt',
+  'ground coffee',
+  'black tea',
+  'cocoa powder',
+  'vanilla extract',
+  'soda water',
+  'vodka',
+  'gin',
+  'white rum',
+  'bourbon',
+  'tequila',
+  'triple sec',
+];
 
 export interface PantryItem {
   ingredientId: string;
@@ -45,13 +73,19 @@ export function listPantryGroups(
   return groupByIngredientCategory(catalog, items);
 }
 
-/** Returns the `count` most used catalog ingredients, with limes in place of lime juice. */
+/**
+ * Returns `count` ingredients to offer on the first visit: household staples, then the catalog's
+ * most used ingredients that are not made from others.
+ */
 export function listStarterIngredients(index: RecipeIndex, count: number): PantryItem[] {
-  return index.catalog.ingredients
-    .filter(({ id, madeFromIds }) => madeFromIds.length === 0 && !isWaterOrIce(index.catalog, id))
-    .map(({ id, name }) => ({ item: { ingredientId: id, name }, useCount: getUseCount(index, id) }))
-    .filter(({ useCount }) => useCount > 0)
-    .sort((a, b) => b.useCount - a.useCount)
+  const { catalog } = index;
+  const staples = STAPLE_NAMES.flatMap((name) => findIngredient(catalog, name) ?? []);
+  const basicIngredients = catalog.ingredients
+    .filter(({ id, madeFromIds }) => madeFromIds.length === 0 && !isWaterOrIce(catalog, id))
+    .sort((a, b) => getUseCount(index, b.id) - getUseCount(index, a.id));
+
+  return [...new Set([...staples, ...basicIngredients])]
+    .filter(({ id }) => getUseCount(index, id) > 0)
     .slice(0, count)
-    .map(({ item }) => item);
+    .map(({ id, name }) => ({ ingredientId: id, name }));
 }

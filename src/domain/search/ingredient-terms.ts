@@ -1,6 +1,7 @@
 import { findIngredient, type IngredientCatalog } from '@domain/ingredients/ingredient-catalog';
 import { getWordsKey } from '@domain/ingredients/ingredient-words';
 import { normalizeText } from '@domain/text/normalize-text';
+import { singularizeWord } from '@domain/text/singularize';
 
 import type { IndexedIngredient } from './index-entry';
 import { isBlankText, type SearchInput } from './search-query';
@@ -15,10 +16,8 @@ export interface IngredientTerm {
 function createSubstringMatcher(text: string): IngredientMatcher {
   const textKey = normalizeText(text);
   // The singular must end a word. Otherwise the unfinished "whis" would find white rum as "whi".
-  const singularKey = `${getWordsKey(text).trim()} `;
-  const hasWords = singularKey !== ' ';
-  return ({ nameKey, wordsKey }) =>
-    nameKey.includes(textKey) || (hasWords && wordsKey.includes(singularKey));
+  const singularKey = `${textKey.split(' ').map(singularizeWord).join(' ')} `;
+  return ({ nameKey, wordsKey }) => nameKey.includes(textKey) || wordsKey.includes(singularKey);
 }
 
 function createChipMatcher(catalog: IngredientCatalog, chip: string): IngredientMatcher {

@@ -15,6 +15,19 @@ export function getEntryIndexes(index: RecipeIndex, ordinal: number): readonly n
   return getInvertedIndex(index)[ordinal] ?? [];
 }
 
+const getLineCounts = memoizeByReference((index: RecipeIndex) => {
+  const lineCounts = new Map<string, number>();
+  for (const { id, ordinal } of index.ingredients) {
+    lineCounts.set(id, (lineCounts.get(id) ?? 0) + getEntryIndexes(index, ordinal).length);
+  }
+  return lineCounts;
+});
+
+/** Returns the number of ingredient lines that call for `id`. */
+export function getLineCount(index: RecipeIndex, id: string): number {
+  return getLineCounts(index).get(id) ?? 0;
+}
+
 const getUseCounts = memoizeByReference((index: RecipeIndex) => {
   const useCounts = new Map<string, number>();
 
@@ -24,9 +37,7 @@ const getUseCounts = memoizeByReference((index: RecipeIndex) => {
     sourceIds?.forEach((sourceId) => addUses(sourceId, lineCount));
   }
 
-  for (const ingredient of index.ingredients) {
-    addUses(ingredient.id, getEntryIndexes(index, ingredient.ordinal).length);
-  }
+  getLineCounts(index).forEach((lineCount, id) => addUses(id, lineCount));
   return useCounts;
 });
 

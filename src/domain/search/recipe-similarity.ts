@@ -3,7 +3,7 @@ import {
   isWaterOrIce,
   type IngredientCatalog,
 } from '@domain/ingredients/ingredient-catalog';
-import type { Recipe } from '@domain/recipes/recipe';
+import { isPersonalRecipe, type Recipe } from '@domain/recipes/recipe';
 
 import type { IndexEntry } from './index-entry';
 import { getEntryIndexes } from './ingredient-usage';
@@ -11,10 +11,10 @@ import { memoizeByReference } from './memoize-by-reference';
 import type { RecipeIndex } from './recipe-index';
 
 /** The similarity of two different ingredients of one family, such as bourbon and rye. */
-const FAMILY_SIMILARITY = 0.7;
+const FAMILY_SIMILARITY = 0.6;
 /** The weight of a line relative to the line before it. Defining ingredients are listed first. */
-const LINE_WEIGHT_RATIO = 0.85;
-const SCORE_WEIGHTS = { ingredients: 1, tags: 0.2, nameWords: 0.2, category: 0.1 };
+const LINE_WEIGHT_RATIO = 0.9;
+const SCORE_WEIGHTS = { ingredients: 1, tags: 0.2, nameWords: 0.2, category: 0.1, classic: 0.1 };
 
 interface Feature {
   id: string;
@@ -84,6 +84,10 @@ function getJaccardIndex(a: readonly string[], b: readonly string[]): number {
   return sharedCount === 0 ? 0 : sharedCount / (a.length + b.length - sharedCount);
 }
 
+function isClassic(recipe: Recipe): boolean {
+  return !isPersonalRecipe(recipe) && recipe.sourceId === 'iba';
+}
+
 /** Returns 0 for recipes without a related ingredient, and more the more alike they are. */
 export function scoreSimilarity(a: Profile, b: Profile): number {
   const coverage = Math.sqrt(getCoverage(a, b) * getCoverage(b, a));
@@ -94,6 +98,7 @@ export function scoreSimilarity(a: Profile, b: Profile): number {
     SCORE_WEIGHTS.ingredients * coverage +
     SCORE_WEIGHTS.tags * getJaccardIndex(a.recipe.tags, b.recipe.tags) +
     SCORE_WEIGHTS.nameWords * getJaccardIndex(a.nameWords, b.nameWords) +
-    (a.recipe.category === b.recipe.category ? SCORE_WEIGHTS.category : 0)
+    (a.recipe.category === b.recipe.category ? SCORE_WEIGHTS.category : 0) +
+    (isClassic(a.recipe) && isClassic(b.recipe) ? SCORE_WEIGHTS.classic : 0)
   );
 }

@@ -26,7 +26,7 @@ const getVocabulary = memoizeByReference((entries: readonly IndexEntry[]) => {
 
 function correctWord(entries: readonly IndexEntry[], word: string): string | undefined {
   const knownWords = getVocabulary(entries);
-  if ([...knownWords].some((knownWord) => knownWord.includes(word))) {
+  if ([...knownWords].some((knownWord) => knownWord.startsWith(word))) {
     return word;
   }
   return splitJoinedWords(word, knownWords) ?? findClosestText(word, knownWords);

@@ -39,10 +39,16 @@ test.each([buildLine('mint', null), buildLine('mint', 0), buildLine('mint', 1, '
   },
 );
 
-test('counts lime wedges as slices instead of whole limes', () => {
-  const item = createShoppingItem(SEARCH_CATALOG, buildLine('lime wedges', 4, 'piece'));
+test.each([
+  ['lime wedges', '', 'slice'],
+  ['lime', 'Wedges, to garnish', 'slice'],
+  ['lime', 'Long twist', 'slice'],
+  ['lime', 'Cut into wedges', 'piece'],
+  ['lime', 'Peel it first', 'piece'],
+])('counts pieces of %j with the note %j by the %s', (name, note, expectedUnit) => {
+  const item = createShoppingItem(SEARCH_CATALOG, { ...buildLine(name, 4, 'piece'), note });
 
-  expect(item.quantities).toEqual([{ amount: 4, unit: 'slice' }]);
+  expect(item.quantities).toEqual([{ amount: 4, unit: expectedUnit }]);
 });
 
 test('leaves ice and what the pantry satisfies out of the items to buy', () => {

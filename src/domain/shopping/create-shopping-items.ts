@@ -11,14 +11,18 @@ import type { IngredientLine, RecipeContent } from '@domain/recipes/recipe';
 import type { ShoppingItem } from './shopping-item';
 import { addShoppingItems, type ShoppingList } from './shopping-list';
 
-const SLICE_NAME = /\b(slice|wedge|wheel|twist|peel)s?$/i;
+const CUT_IN_NAME = /\b(slice|wedge|wheel|twist|peel)s?$/i;
+/** Matches "Wedge, to garnish" and "Long twist", but not "Cut into wedges" or "Peel it first". */
+const CUT_IN_NOTE =
+  /^((long|wide|thin),? )*(slice|wedge|wheel|twist|peel|strip)s?($|,| (of|to|for) )/i;
 
-function listQuantities({ name, amount, unit }: IngredientLine): Quantity[] {
+function listQuantities({ name, amount, unit, note }: IngredientLine): Quantity[] {
   if (amount === null || amount === 0 || unit === 'to_taste') {
     return [];
   }
-  // "Lime wedges" resolves to lime, and four wedges must not add four limes.
-  return [{ amount, unit: unit === 'piece' && SLICE_NAME.test(name) ? 'slice' : unit }];
+  // Four lime wedges must not add four limes.
+  const isCut = unit === 'piece' && (CUT_IN_NAME.test(name) || CUT_IN_NOTE.test(note));
+  return [{ amount, unit: isCut ? 'slice' : unit }];
 }
 
 /** Returns the item for a line that the user typed, under the name that they typed. */
