@@ -1,8 +1,8 @@
 import { GLASSES, type Glass } from '@domain/recipes/glass';
 
-import { illustrationSpecSchema } from '../library/illustration-spec';
 import { drawDrink } from './draw-drink';
 import { createDrink, type IllustrationSpecInput } from './drink';
+import { illustrationSpecSchema } from '../library/illustration-spec';
 import { serializeDrawing } from './graphics/svg';
 
 type SpecOverrides = Partial<IllustrationSpecInput>;

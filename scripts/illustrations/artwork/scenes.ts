@@ -1,6 +1,7 @@
 import { CATEGORY_DRINKS } from '../category-drinks';
 import { drawDrink, drawServing, serveDrink } from '../draw-drink';
 import { createDrink } from '../drink';
+import * as objects from './objects';
 import { drawCherry } from '../garnishes/berries';
 import { drawPaperStraw, drawPick } from '../garnishes/utensils';
 import { drawOlive } from '../garnishes/vegetables';
@@ -18,7 +19,6 @@ import { GLASS_SHAPES } from '../vessels/glass-shapes';
 import { createGlassVessel, type GlassShape } from '../vessels/glassware';
 import { drawShadow } from '../vessels/lighting';
 import type { Vessel } from '../vessels/vessel';
-import * as objects from './objects';
 
 const VIEW_BOX = { left: -300, top: -300, width: 600, height: 600 };
 const BOTTLE_SHAPE: GlassShape = {

@@ -84,7 +84,7 @@ export function drawCherry(): Drawing {
   return [
     drawGlossyBall(25, '#D9143A'),
     strokePath('M-4 -18Q2 -15 8 -18', '#8E0A24', 2.5),
-    strokePath('M2 -18C2 -38 10 -54 24 -64', '#7A3A1E', 3.6),
+    strokePath('M2 -18C2 -38 10 -54 24 -64', '#A8502E', 3.6),
   ];
 }
 

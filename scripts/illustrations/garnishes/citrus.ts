@@ -45,7 +45,7 @@ export function drawCitrusWedge(citrus: Citrus): Drawing {
   const fleshOutline = 'M-54 13C-42 -30 42 -30 54 13Q0 30 -54 13Z';
   const drawRays = (angles: number[], ray: Drawing): Drawing =>
     angles.map((angle) => applyTransform({ y: 24, angle }, ray));
-  return [
+  return applyTransform({ y: 9 }, [
     fillRoundedPath(
       'M-65 9C-60 -56 60 -56 65 9Z',
       createDiagonalGradient(lightenColor(peel, 0.2), peel, darkenColor(peel, 0.3)),
@@ -61,7 +61,7 @@ export function drawCitrusWedge(citrus: Citrus): Drawing {
       drawRays([-68, -36, 0, 36, 68], strokePath('M-1 -22L-2 -35', fadeWhite(0.5), 2)),
     ]),
     strokePath('M-40 -23Q-26 -34 -8 -35', fadeWhite(0.45), 3),
-  ];
+  ]);
 }
 
 /** Draws a ribbon of peel wound into a vertical helix. */

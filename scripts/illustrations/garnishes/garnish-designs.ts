@@ -1,5 +1,3 @@
-import type { Garnish } from '../../library/illustration-spec';
-import type { Drawing } from '../graphics/svg';
 import * as berries from './berries';
 import { drawCitrusTwist, drawCitrusWedge, drawCitrusWheel } from './citrus';
 import * as herbs from './herbs';
@@ -7,6 +5,8 @@ import { drawAppleSlice, drawPeachFan, drawPearSlice } from './orchard-fruit';
 import * as spices from './spices-and-sweets';
 import * as tropicalFruit from './tropical-fruit';
 import * as vegetables from './vegetables';
+import type { Garnish } from '../../library/illustration-spec';
+import type { Drawing } from '../graphics/svg';
 
 /** Cut onto the rim or hung over it. The origin of `drawing` touches the rim. */
 export interface RimDesign {

@@ -1,3 +1,5 @@
+import type { PieceDesign, RestingDesign, RimDesign, StalkDesign } from './garnish-designs';
+import { drawPick } from './utensils';
 import { darkenColor, fadeColor } from '../graphics/color';
 import { applyTransform } from '../graphics/compositing';
 import { convertToDegrees, getEllipsePoint, spreadEvenly } from '../graphics/geometry';
@@ -7,8 +9,6 @@ import type { Drawing } from '../graphics/svg';
 import { submergeDrawing } from '../liquid/submersion';
 import type { Serving } from '../serving';
 import { getTopPoint, getTopRadius } from '../toppings/drink-top';
-import type { PieceDesign, RestingDesign, RimDesign, StalkDesign } from './garnish-designs';
-import { drawPick } from './utensils';
 
 /** The position of a straight object that stands in the vessel and crosses the rim plane at `x`. */
 interface StandingPose {

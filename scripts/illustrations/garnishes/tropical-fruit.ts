@@ -1,3 +1,4 @@
+import { drawCrescentWedge } from './orchard-fruit';
 import { darkenColor, fadeWhite, lightenColor } from '../graphics/color';
 import { applyClip, applyTransform, repeatRadially } from '../graphics/compositing';
 import { getEllipsePoint, ORIGIN, spreadEvenly } from '../graphics/geometry';
@@ -16,7 +17,6 @@ import {
   strokePath,
 } from '../graphics/shapes';
 import type { Drawing } from '../graphics/svg';
-import { drawCrescentWedge } from './orchard-fruit';
 
 const GOLDEN_ANGLE = 137.5;
 const PINEAPPLE_FLESH = createVerticalGradient('#FFCE2E', '#FFE873');

@@ -1,9 +1,9 @@
+import { drawGlossyBall } from './berries';
 import { fadeColor, fadeWhite, SHADOW_COLOR, WHITE } from '../graphics/color';
 import { applyClip, applyTransform } from '../graphics/compositing';
 import { createCylinderGradient, createHorizontalGradient } from '../graphics/gradients';
 import { fillEllipse, fillPath, strokePath } from '../graphics/shapes';
 import type { Drawing } from '../graphics/svg';
-import { drawGlossyBall } from './berries';
 
 const STRAW_TOP_Y = -104;
 const STRIPE_PITCH = 32;

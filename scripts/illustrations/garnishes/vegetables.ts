@@ -1,3 +1,4 @@
+import { drawGlossyBall } from './berries';
 import { fadeWhite } from '../graphics/color';
 import { addMirrorImage, applyTransform, repeatRadially } from '../graphics/compositing';
 import { ORIGIN } from '../graphics/geometry';
@@ -16,7 +17,6 @@ import {
   strokePath,
 } from '../graphics/shapes';
 import type { Drawing } from '../graphics/svg';
-import { drawGlossyBall } from './berries';
 
 export function drawCucumberSlice(): Drawing {
   const seeds = [-26, 0, 26].map((angle) =>

@@ -23,7 +23,7 @@ export function lightenColor(color: string, fraction: number): string {
 
 /** Raises the lightness of `color` and, unlike `lightenColor`, keeps its saturation. */
 export function brightenColor(color: string): string {
-  return chroma(color).brighten(0.9).hex();
+  return chroma(color).brighten(0.9).set('lch.c', '*1.25').hex();
 }
 
 /** Multiplies `color` by itself to saturate it, because mixing in black turns yellow to olive. */

@@ -68,14 +68,13 @@ export function getRadius({ points }: Profile, y: number): number {
 
 /** Returns the distance from the point to the nearest wall or the floor, negative if outside. */
 export function getClearance(profile: Profile, [x, y]: Point): number {
-  const point: Point = [Math.abs(x), y];
-  const wallDistance = Math.min(
-    ...profile.points.map((wallPoint) => getDistance(wallPoint, point)),
+  const radius = Math.abs(x);
+  const squaredDistances = profile.points.map(
+    (point) => (point[0] - radius) ** 2 + (point[1] - y) ** 2,
   );
-  return Math.min(
-    point[0] < getRadius(profile, y) ? wallDistance : -wallDistance,
-    profile.bottomY - y,
-  );
+  const wallDistance = Math.sqrt(Math.min(...squaredDistances));
+  const isInside = radius < getRadius(profile, y);
+  return Math.min(isInside ? wallDistance : -wallDistance, profile.bottomY - y);
 }
 
 /** Projects the wall at height `y` and `angle`, where 0 is right, 90 is front and 180 is left. */

@@ -1,4 +1,4 @@
-import { darkenColor, fadeColor, fadeWhite } from '../graphics/color';
+import { brightenColor, darkenColor, fadeColor, fadeWhite, lightenColor } from '../graphics/color';
 import { applyClip, applyTransform, repeatDrawing } from '../graphics/compositing';
 import {
   getEllipsePoint,
@@ -19,14 +19,22 @@ import { submergeDrawing } from './submersion';
 /** The radius of the circle around an unscaled cube. */
 const CUBE_RADIUS = 46;
 
-/** `liquidColor` shades the edges, which would otherwise vanish in a pale drink. */
+/** `liquidColor` tints the cube and shades its edges, which would otherwise vanish in a pale drink. */
 export function drawIceCube(liquidColor: string): Drawing {
+  const tintColor = lightenColor(brightenColor(brightenColor(liquidColor)), 0.6);
   const shadeColor = fadeColor(darkenColor(liquidColor, 0.5), 0.34);
   const outline =
     'M-38 -16Q-38 -22 -33 -26L-21 -35Q-17 -38 -11 -38H28Q38 -38 38 -28V14Q38 20 34 24L24 34Q20 38 13 38H-28Q-38 38 -38 28Z';
   return [
     applyTransform({ x: 1.5, y: 2 }, strokePath(outline, shadeColor, 4.5)),
-    fillPath(outline, createDiagonalGradient(fadeWhite(0.62), fadeWhite(0.2), fadeWhite(0.4))),
+    fillPath(
+      outline,
+      createDiagonalGradient(
+        fadeWhite(0.6),
+        fadeColor(tintColor, 0.34),
+        fadeColor(tintColor, 0.66),
+      ),
+    ),
     fillPath('M-33 -23L-18 -35H31L19 -23Z', fadeWhite(0.5)),
     fillPath('M23 -19L35 -31V18L23 31Z', shadeColor),
     strokePath(outline, fadeWhite(0.85), 2),

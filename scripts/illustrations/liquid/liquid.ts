@@ -15,7 +15,7 @@ import {
   createVerticalGradient,
   type ColorStop,
 } from '../graphics/gradients';
-import { getRadius, sliceProfile, traceSilhouette } from '../graphics/profile';
+import { getRadius, sliceProfile, traceCrossSection, traceSilhouette } from '../graphics/profile';
 import { fillCircle, fillEllipse, fillPath, strokePath } from '../graphics/shapes';
 import type { Drawing } from '../graphics/svg';
 import { getBottomColor, isTranslucent, type Serving } from '../serving';
@@ -69,15 +69,17 @@ function drawColors(serving: Serving): Drawing {
   return [bands, applyClip(silhouette, applyBlur(3, bands))];
 }
 
-/** Draws the light that a clear drink focuses in its lower half. */
+/** Draws the light that a clear drink focuses in its lower half, and the floor seen through it. */
 function drawGlow({ spec, vessel: { cavity }, silhouette }: Serving): Drawing {
-  const y = cavity.bottomY * 0.78;
+  const y = cavity.bottomY * 0.72;
   const color = brightenColor(getBottomColor(spec));
-  const gradient = createRadialGradient(fadeColor(color, 0.55), fadeColor(color, 0));
-  return applyClip(
-    silhouette,
-    fillEllipse([8, y], [getRadius(cavity, y), cavity.bottomY * 0.3], gradient),
-  );
+  const gradient = createRadialGradient(fadeColor(color, 0.7), fadeColor(color, 0));
+  const floor = traceCrossSection(cavity, cavity.bottomY);
+  return applyClip(silhouette, [
+    fillEllipse([8, y], [getRadius(cavity, y), cavity.bottomY * 0.34], gradient),
+    fillPath(floor, fadeColor(color, 0.45)),
+    strokePath(floor, fadeWhite(0.24), 2.5),
+  ]);
 }
 
 function drawTexture(serving: Serving): Drawing {

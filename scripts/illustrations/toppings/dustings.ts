@@ -18,7 +18,7 @@ interface DustingDesign {
 const GRAIN = traceEllipse(ORIGIN, [1.4, 1.1]);
 const CHUNK = 'M-6 -2L-1 -5L6 -3L5 4L-3 5Z';
 const ROD = 'M-5 -2H5A2 2 0 0 1 5 2H-5A2 2 0 0 1 -5 -2Z';
-const SHAVING = 'M-9 1Q0 -7 9 -1L7 3Q0 -1 -7 4Z';
+const SHAVING = 'M-7 -1Q0 -5 7 -3L6 3Q0 1 -5 4Z';
 const THREAD = 'M-13 2Q0 -7 13 -1L13 2Q0 -4 -13 2Z';
 const PETAL = 'M-10 0C-6 -9 8 -9 10 -2C8 0 11 3 7 5C0 8 -6 5 -10 0Z';
 /** Separates pale particles from pale cream. */

@@ -98,7 +98,7 @@ function drawMarshmallows({ spec, random }: Serving): Drawing {
 }
 
 function drawCrushedIceMound({ topColor, random }: Serving): Drawing {
-  const iceColor = '#DDEEF4';
+  const iceColor = '#C6E2EC';
   const rows = [
     { y: -42, maxX: 24, count: 3 },
     { y: -28, maxX: 54, count: 6 },

@@ -1,3 +1,5 @@
+import { createOpaqueVessel, type OpaqueShape } from './opaque-vessel';
+import type { Vessel, VesselContext } from './vessel';
 import {
   darkenColor,
   fadeColor,
@@ -18,8 +20,6 @@ import {
 import type { Random } from '../graphics/random';
 import { fillCircle, fillEllipse, fillPath, strokePath } from '../graphics/shapes';
 import type { Drawing } from '../graphics/svg';
-import { createOpaqueVessel, type OpaqueShape } from './opaque-vessel';
-import type { Vessel, VesselContext } from './vessel';
 
 interface Glaze {
   color: string;
@@ -44,6 +44,8 @@ const GLAZES: readonly Glaze[] = [
   { color: '#F0B63F', accentColor: PORCELAIN },
   { color: '#86B7D6', accentColor: PORCELAIN },
   { color: '#EFA9A4', accentColor: PORCELAIN },
+  { color: '#8A4F7D', accentColor: PORCELAIN },
+  { color: '#3F7D55', accentColor: PORCELAIN },
 ];
 const MIN_BACKGROUND_DIFFERENCE = 22;
 /** A drink lighter than this would vanish against a white interior. */

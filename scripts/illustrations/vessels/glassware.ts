@@ -1,3 +1,14 @@
+import {
+  drawGlassDisk,
+  drawGlassEdge,
+  drawGlassHandle,
+  drawStem,
+  GLASS_FILL,
+  GLASS_TILT,
+} from './glass-parts';
+import { drawNoPattern, type GlassPattern } from './glass-patterns';
+import { drawReflections, drawShadow } from './lighting';
+import type { Vessel, VesselContext } from './vessel';
 import { fadeColor, fadeWhite, lightenColor } from '../graphics/color';
 import { applyClip } from '../graphics/compositing';
 import { spreadEvenly, tracePoints } from '../graphics/geometry';
@@ -15,17 +26,6 @@ import {
 } from '../graphics/profile';
 import { fillPath, strokePath } from '../graphics/shapes';
 import type { Drawing } from '../graphics/svg';
-import {
-  drawGlassDisk,
-  drawGlassEdge,
-  drawGlassHandle,
-  drawStem,
-  GLASS_FILL,
-  GLASS_TILT,
-} from './glass-parts';
-import { drawNoPattern, type GlassPattern } from './glass-patterns';
-import { drawReflections, drawShadow } from './lighting';
-import type { Vessel, VesselContext } from './vessel';
 
 export interface GlassShape extends Pick<Vessel, 'fillY' | 'utensil'> {
   /** The path data of the right outer wall, from the rim down. */

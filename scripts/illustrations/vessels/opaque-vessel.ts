@@ -1,3 +1,5 @@
+import { drawReflections, drawShadow } from './lighting';
+import type { Vessel } from './vessel';
 import { darkenColor, fadeColor, fadeWhite, lightenColor } from '../graphics/color';
 import { applyClip, applyTransform } from '../graphics/compositing';
 import { traceEllipse } from '../graphics/geometry';
@@ -19,8 +21,6 @@ import {
 } from '../graphics/profile';
 import { fillEllipse, fillPath, strokePath } from '../graphics/shapes';
 import type { Drawing, Paint } from '../graphics/svg';
-import { drawReflections, drawShadow } from './lighting';
-import type { Vessel } from './vessel';
 
 export interface OpaqueShape {
   /** The path data of the right outer wall, from the rim down. */

@@ -1,3 +1,6 @@
+import { hasContrast, wrapMotif } from './ceramics';
+import { createOpaqueVessel } from './opaque-vessel';
+import type { Vessel, VesselContext } from './vessel';
 import { darkenColor, fadeColor, lightenColor } from '../graphics/color';
 import { addMirrorImage, applyTransform } from '../graphics/compositing';
 import { ORIGIN, spreadEvenly, tracePoints } from '../graphics/geometry';
@@ -15,9 +18,6 @@ import {
 } from '../graphics/profile';
 import { fillCircle, fillEllipse, fillPath, fillRectangle, strokePath } from '../graphics/shapes';
 import type { Drawing } from '../graphics/svg';
-import { hasContrast, wrapMotif } from './ceramics';
-import { createOpaqueVessel } from './opaque-vessel';
-import type { Vessel, VesselContext } from './vessel';
 
 const COPPER = createHorizontalGradient(
   '#A9502A',
