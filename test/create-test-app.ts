@@ -25,8 +25,7 @@ export async function seedServices(services: FakeServices, testData: TestData): 
   const app = await startApp(createFakeServices({ storage: services.storage }));
   await app.commitChange(() => ({ ...records, savedRecipes: recipes }));
 
-  const photoOwners = records.editorDraft ? [...recipes, records.editorDraft.values] : recipes;
-  for (const fileName of collectPhotoFileNames(photoOwners)) {
+  for (const fileName of collectPhotoFileNames(recipes, records.editorDraft)) {
     await services.photoStorage.writeBytes(fileName, new TextEncoder().encode(`JPEG ${fileName}`));
   }
 }

@@ -4,13 +4,14 @@ import { createIngredientCatalog } from '@domain/ingredients/ingredient-catalog'
 import type { AppServices } from '@domain/ports/app-services';
 import type { Library } from '@domain/recipes/library';
 import { buildRecipeIndex } from '@domain/search/recipe-index';
+import { findUnreferencedFileNames } from '@domain/user-data/photo-references';
 import type { UserData } from '@domain/user-data/user-data';
 
 import type { AppContext, AppState } from './app-context';
 import { createCommitChange } from './storage/commit-change';
 import { openDatabase } from './storage/database';
 import { ignoreError } from './storage/ignore-error';
-import { removeUnreferencedPhotos } from './storage/remove-photos';
+import { removePhotos } from './storage/remove-photos';
 
 /**
  * Loads the user data and the library. Rejects, having written nothing, when a storage read fails
@@ -36,7 +37,7 @@ export async function startApp(services: AppServices): Promise<AppContext> {
   // Android can read a shared file after the share sheet closes, so exports stay until a launch.
   exportStorage.removeAllFiles().catch(ignoreError);
   if (database.quarantinedValues.length === 0) {
-    void removeUnreferencedPhotos(photoStorage, photoFileNames, userData);
+    void removePhotos(photoStorage, findUnreferencedFileNames(photoFileNames, userData));
   }
 
   return { services, store, commitChange: createCommitChange(store, database, photoStorage) };

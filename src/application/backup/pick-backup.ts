@@ -49,7 +49,7 @@ export async function pickBackup(
   assertWithinLimit('archive', file.byteCount);
   // Reading a large file takes seconds, so progress starts before its total is known.
   onProgress(0);
-  const entries = await services.zipArchiver.listEntries(await file.readBytes());
+  const entries = services.zipArchiver.listEntries(await file.readBytes());
   assertWithinLimit('archive', sumByteCounts(entries));
 
   const { manifest, directory } = await findBackupRoot(entries);

@@ -1,5 +1,5 @@
 import type { AppContext } from '@application/app-context';
-import { removeUnreferencedPhotos } from '@application/storage/remove-photos';
+import { removePhotos } from '@application/storage/remove-photos';
 import {
   deriveRestoreChange,
   isRecipeRestored,
@@ -7,7 +7,10 @@ import {
 } from '@domain/backup/restore-change';
 import { summarizeRestore, type RestoreSummary } from '@domain/backup/restore-summary';
 import type { PersonalRecipe } from '@domain/recipes/recipe';
-import { collectPhotoFileNames } from '@domain/user-data/photo-references';
+import {
+  collectPhotoFileNames,
+  findUnreferencedFileNames,
+} from '@domain/user-data/photo-references';
 
 import type { ValidatedBackup } from './pick-backup';
 import { startProgress, throwIfAborted, type ProgressListener } from './progress';
@@ -59,7 +62,8 @@ export async function restoreBackup(
       return change;
     });
   } finally {
-    await removeUnreferencedPhotos(services.photoStorage, newFileNames.values(), store.getState());
+    const unusedNames = findUnreferencedFileNames(newFileNames.values(), store.getState());
+    await removePhotos(services.photoStorage, unusedNames);
   }
   onProgress(1);
   return summary;

@@ -4,9 +4,10 @@ import { collectionSchema } from '@domain/collections/collection';
 import { editorDraftSchema } from '@domain/editor/editor-draft';
 import { favoriteSchema } from '@domain/favorites/favorite';
 import type { KeyValueStorage } from '@domain/ports/key-value-storage';
-import { idSchema, personalRecipeSchema, type PersonalRecipe } from '@domain/recipes/recipe';
+import { idSchema, type PersonalRecipe } from '@domain/recipes/recipe';
 import { DEFAULT_SETTINGS, settingsSchema } from '@domain/settings/settings';
 import { shoppingItemSchema } from '@domain/shopping/shopping-item';
+import { compiledRecipeSchema } from '@domain/user-data/compiled-recipe-schema';
 import { isLatestVersion } from '@domain/user-data/recipe-version';
 import { removeDuplicateRecords } from '@domain/user-data/record-lists';
 import type { UserData } from '@domain/user-data/user-data';
@@ -38,7 +39,7 @@ export async function readStoredData(storage: KeyValueStorage): Promise<StoredDa
 
   const [recipes, collections, favorites, pantry, shoppingList, settings, editorDrafts] =
     await Promise.all([
-      Promise.all(RECIPE_SHARD_IDS.map((shardId) => readRecords(shardId, personalRecipeSchema))),
+      Promise.all(RECIPE_SHARD_IDS.map((shardId) => readRecords(shardId, compiledRecipeSchema))),
       readRecords('collections', collectionSchema),
       readRecords('favorites', favoriteSchema),
       readRecords('pantry', idSchema),

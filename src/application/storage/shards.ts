@@ -1,4 +1,4 @@
-import { str as computeCrc32 } from 'crc-32';
+import CRC32 from 'crc-32';
 
 import { RecordTooLargeError } from '@domain/errors';
 import { userRecordsSchema, type UserRecords } from '@domain/user-data/user-data';
@@ -21,7 +21,7 @@ export const RECIPE_SHARD_IDS = Array.from(
 );
 
 export function getRecipeShardId(recipeId: string): RecipeShardId {
-  return `r${(computeCrc32(recipeId) >>> 0) % RECIPE_SHARD_COUNT}`;
+  return `r${(CRC32.str(recipeId) >>> 0) % RECIPE_SHARD_COUNT}`;
 }
 
 export function getSlotKey(shardId: ShardId, slot: Slot): string {

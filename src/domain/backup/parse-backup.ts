@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import { personalRecipeSchema, type PersonalRecipe } from '@domain/recipes/recipe';
+import type { PersonalRecipe } from '@domain/recipes/recipe';
 import { SCHEMA_VERSION } from '@domain/settings/settings';
+import { compiledRecipeSchema } from '@domain/user-data/compiled-recipe-schema';
 import { parseJson } from '@domain/user-data/parse-json';
 import { getRecordId, LIST_NAMES } from '@domain/user-data/record-lists';
 import { findNewerSchemaVersion } from '@domain/user-data/schema-version';
@@ -41,7 +42,7 @@ export async function parseBackupData(text: string, manifest: BackupManifest): P
   const recipes: PersonalRecipe[] = [];
   for (const recipe of unparsedData.recipes) {
     await timeSlice.yieldIfExpired();
-    recipes.push(parseValue(personalRecipeSchema, recipe, `recipes[${recipes.length}]`));
+    recipes.push(parseValue(compiledRecipeSchema, recipe, `recipes[${recipes.length}]`));
   }
 
   const data = { ...unparsedData, recipes };

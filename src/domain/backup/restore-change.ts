@@ -42,13 +42,12 @@ function deriveMerge(userData: UserData, backupData: BackupData): UserDataChange
     recipesById.set(recipe.id, deviceRecipe ? mergeRecipe(deviceRecipe, recipe) : recipe);
   }
   const recipes = [...recipesById.values()];
-  const collections = removeDuplicateRecords([...userData.collections, ...backupData.collections]);
-  const sampleLoaded = [...recipes, ...collections].some((record) => record.isSample);
+  const sampleLoaded = recipes.some((recipe) => recipe.isSample);
   const { settings } = userData;
 
   return {
     savedRecipes: recipes.filter((recipe) => recipe !== userData.recipesById.get(recipe.id)),
-    collections,
+    collections: removeDuplicateRecords([...userData.collections, ...backupData.collections]),
     favorites: removeDuplicateRecords([...userData.favorites, ...backupData.favorites]),
     pantry: removeDuplicateRecords([...userData.pantry, ...backupData.pantry]),
     shoppingList: removeDuplicateRecords([...userData.shoppingList, ...backupData.shoppingList]),

@@ -1,32 +1,34 @@
-import type { Photo } from '@domain/recipes/recipe';
+import type { EditorDraft } from '@domain/editor/editor-draft';
+import type { PersonalRecipe } from '@domain/recipes/recipe';
 
 import type { UserData } from './user-data';
 
-export function collectPhotoFileNames(owners: Iterable<{ photos: readonly Photo[] }>): Set<string> {
-  const fileNames = new Set<string>();
-  for (const { photos } of owners) {
+/** Returns one file name for each photo, so the name of a shared file repeats. */
+export function listPhotoReferences(
+  recipes: Iterable<PersonalRecipe>,
+  editorDraft: EditorDraft | null,
+): string[] {
+  const fileNames = editorDraft?.values.photos.map((photo) => photo.fileName) ?? [];
+  for (const { photos } of recipes) {
     for (const photo of photos) {
-      fileNames.add(photo.fileName);
+      fileNames.push(photo.fileName);
     }
   }
   return fileNames;
 }
 
+export function collectPhotoFileNames(
+  recipes: Iterable<PersonalRecipe>,
+  editorDraft: EditorDraft | null = null,
+): Set<string> {
+  return new Set(listPhotoReferences(recipes, editorDraft));
+}
+
 /** Returns those of `fileNames` that neither a recipe nor the editor draft references. */
 export function findUnreferencedFileNames(
   fileNames: Iterable<string>,
-  { recipesById, editorDraft }: Pick<UserData, 'recipesById' | 'editorDraft'>,
+  { recipesById, editorDraft }: UserData,
 ): string[] {
-  const unreferencedNames = new Set(fileNames);
-  if (unreferencedNames.size === 0) {
-    return [];
-  }
-
-  function markReferenced(photo: Photo): void {
-    unreferencedNames.delete(photo.fileName);
-  }
-
-  editorDraft?.values.photos.forEach(markReferenced);
-  recipesById.forEach((recipe) => recipe.photos.forEach(markReferenced));
-  return [...unreferencedNames];
+  const referencedNames = collectPhotoFileNames(recipesById.values(), editorDraft);
+  return [...fileNames].filter((fileName) => !referencedNames.has(fileName));
 }

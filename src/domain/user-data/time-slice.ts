@@ -7,6 +7,11 @@ export interface TimeSlice {
   yieldIfExpired(): Promise<void>;
 }
 
+export function yieldToEventLoop(): Promise<void> {
+  // React Native runs promises and setImmediate as microtasks, so only a timer yields.
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
 export function startTimeSlice(): TimeSlice {
   let startTime = Date.now();
 
@@ -16,8 +21,7 @@ export function startTimeSlice(): TimeSlice {
 
   async function yieldIfExpired(): Promise<void> {
     if (isExpired()) {
-      // React Native runs promises and setImmediate as microtasks, so only a timer yields.
-      await new Promise<void>((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       startTime = Date.now();
     }
   }

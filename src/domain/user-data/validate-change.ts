@@ -1,7 +1,8 @@
 import type { z } from 'zod';
 
-import { personalRecipeSchema, type PersonalRecipe } from '@domain/recipes/recipe';
+import type { PersonalRecipe } from '@domain/recipes/recipe';
 
+import { compiledRecipeSchema } from './compiled-recipe-schema';
 import { startTimeSlice } from './time-slice';
 import {
   userRecordsSchema,
@@ -30,7 +31,7 @@ export async function validateChange(
     deletedIds.delete(recipe.id);
     if (recipe !== userData.recipesById.get(recipe.id)) {
       await timeSlice.yieldIfExpired();
-      savedRecipesById.set(recipe.id, personalRecipeSchema.parse(recipe));
+      savedRecipesById.set(recipe.id, compiledRecipeSchema.parse(recipe));
     }
   }
 
