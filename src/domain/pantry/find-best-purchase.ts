@@ -1,10 +1,11 @@
+import type { IndexEntry } from '@domain/search/index-entry';
 import { getEntryIndexes, getLineCount } from '@domain/search/ingredient-usage';
 import { getKnownIngredientName } from '@domain/search/known-ingredients';
 import { filterEntries, type RecipeFilters } from '@domain/search/recipe-filters';
 import type { RecipeIndex } from '@domain/search/recipe-index';
 
 import { canSubstitute, matchEntries, type PantryMatch, type PantryMatches } from './match-entries';
-import { createStock, listPurchaseIds, type Stock } from './stock';
+import { createStock, type Stock } from './stock';
 
 export interface Purchase {
   ingredientId: string;
@@ -56,9 +57,10 @@ function countCompletedMatches(
   if (missingId === undefined || group.missingIds.length > 1) {
     return matchCounts;
   }
-  for (const substituteId of index.catalog.ingredientsById.get(missingId)?.substituteIds ?? []) {
+  const substituteIds = index.catalog.ingredientsById.get(missingId)?.substituteIds ?? [];
+  for (const substituteId of substituteIds.filter((id) => !stock.availableIds.has(id))) {
     const matchCount = group.matches.filter((match) => canSubstitute(match, substituteId)).length;
-    for (const id of listPurchaseIds(index, stock.availableIds, substituteId)) {
+    for (const id of stock.getShortage(substituteId).purchaseIds) {
       matchCounts.set(id, Math.max(matchCount, matchCounts.get(id) ?? 0));
     }
   }
@@ -90,29 +92,32 @@ function findBestPurchaseId(context: PurchaseContext): string | undefined {
   return bestCandidate?.id;
 }
 
+/** Returns the entries with a line that one of `newIds` supplies or could substitute for. */
+function listAffectedEntries(index: RecipeIndex, newIds: readonly string[]): IndexEntry[] {
+  const isNew = (id: string | undefined): boolean => id !== undefined && newIds.includes(id);
+  const affectedIngredients = index.ingredients.filter(({ id }) => {
+    const ingredient = index.catalog.ingredientsById.get(id);
+    return isNew(id) || isNew(ingredient?.parentId) || ingredient?.substituteIds.some(isNew);
+  });
+  const entryIndexes = affectedIngredients.flatMap(({ ordinal }) =>
+    getEntryIndexes(index, ordinal),
+  );
+  return [...new Set(entryIndexes)].flatMap((entryIndex) => index.entries[entryIndex] ?? []);
+}
+
 /**
- * Matches again every entry with an ingredient that `purchaseId` affects. The one-away list alone
- * would omit a recipe in which the purchase supplies one line and substitutes for another.
+ * Matches every affected entry again. The one-away list alone would omit a recipe in which
+ * `purchaseId` supplies one line and substitutes for another.
  */
 function countAdditionalRecipes(
-  { index, stock, filters, matches }: PurchaseContext,
+  { index, stock, filters }: PurchaseContext,
   purchaseId: string,
 ): number {
   const nextStock = createStock(index, [...stock.pantry, purchaseId]);
-  const isAffected = new Uint8Array(index.entries.length);
-  stock.shortages.forEach((shortage, ordinal) => {
-    if (shortage?.substituteIds.length !== nextStock.shortages[ordinal]?.substituteIds.length) {
-      getEntryIndexes(index, ordinal).forEach((entryIndex) => {
-        isAffected[entryIndex] = 1;
-      });
-    }
-  });
-
-  const readyEntries = new Set(matches.ready.map((match) => match.entry));
-  const entries = index.entries.filter(
-    (entry, entryIndex) => isAffected[entryIndex] === 1 && !readyEntries.has(entry),
-  );
-  return matchEntries(filterEntries(entries, filters), nextStock).ready.length;
+  const newIds = [...nextStock.availableIds].filter((id) => !stock.availableIds.has(id));
+  const entries = filterEntries(listAffectedEntries(index, newIds), filters);
+  const readyEntries = matchEntries(entries, nextStock).ready.map((match) => match.entry);
+  return readyEntries.length - matchEntries(readyEntries, stock).ready.length;
 }
 
 function getPurchaseName(index: RecipeIndex, id: string): string {

@@ -54,21 +54,23 @@ function addMissingIngredient(match: PantryMatch, { id, purchaseIds }: Shortage)
   return match.purchaseIds.length > 0;
 }
 
+/** Adds `shortage` to `match`, and returns whether `match` needs at most one purchase. */
+function addShortage(match: PantryMatch, shortage: Shortage): boolean {
+  const isSubstituted = shortage.substituteIds.length > 0 && addSubstitution(match, shortage);
+  return isSubstituted || addMissingIngredient(match, shortage);
+}
+
 /** Returns the `entries` that `stock` makes and those that need one purchase, in the same order. */
-export function matchEntries(entries: readonly IndexEntry[], { shortages }: Stock): PantryMatches {
+export function matchEntries(entries: readonly IndexEntry[], stock: Stock): PantryMatches {
+  const { isAvailable, getShortage } = stock;
   const ready: PantryMatch[] = [];
   const oneAway: PantryMatch[] = [];
 
   entries.forEach((entry) => {
     const match: PantryMatch = { entry, substitutions: NONE, missingIds: NONE, purchaseIds: NONE };
-    const needsAtMostOnePurchase = entry.requiredIngredients.every(({ ordinal }) => {
-      const shortage = shortages[ordinal];
-      return (
-        !shortage ||
-        (shortage.substituteIds.length > 0 && addSubstitution(match, shortage)) ||
-        addMissingIngredient(match, shortage)
-      );
-    });
+    const needsAtMostOnePurchase = entry.requiredIngredients.every(
+      (line) => isAvailable[line.ordinal] === true || addShortage(match, getShortage(line.id)),
+    );
     if (needsAtMostOnePurchase) {
       (match.missingIds.length === 0 ? ready : oneAway).push(match);
     }

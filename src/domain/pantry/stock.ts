@@ -14,20 +14,21 @@ export interface Shortage {
   id: string;
   /** The available ingredients that can replace it, preferred first. */
   substituteIds: readonly string[];
-  /** The result of `listPurchaseIds`. */
+  /** The ingredients of which buying any one makes it available, starting with itself. */
   purchaseIds: readonly string[];
 }
 
-/** What a pantry provides for the recipes of one index. */
+/** What a pantry provides for the recipes of one index. Shortages are computed on first use. */
 export interface Stock {
   pantry: Pantry;
   availableIds: ReadonlySet<string>;
-  /** One element per `index.ingredients`, which is null if the pantry satisfies it. */
-  shortages: readonly (Shortage | null)[];
+  /** Whether each of `index.ingredients` is in `availableIds`. */
+  isAvailable: readonly boolean[];
+  /** `id` must not be in `availableIds`. */
+  getShortage: (id: string) => Shortage;
 }
 
-/** Returns the ingredients of which buying any one makes `id` available, starting with `id`. */
-export function listPurchaseIds(
+function listPurchaseIds(
   index: RecipeIndex,
   availableIds: ReadonlySet<string>,
   id: string,
@@ -53,6 +54,7 @@ export function listPurchaseIds(
 export function createStock(index: RecipeIndex, pantry: Pantry): Stock {
   const availableIds = getAvailableIds(index.catalog, pantry);
   const pantryIds = new Set(pantry);
+  const shortagesById = new Map<string, Shortage>();
 
   function createShortage(id: string): Shortage {
     const ingredient = index.catalog.ingredientsById.get(id);
@@ -67,14 +69,15 @@ export function createStock(index: RecipeIndex, pantry: Pantry): Stock {
     return { id, substituteIds, purchaseIds: listPurchaseIds(index, availableIds, id) };
   }
 
-  const shortagesById = new Map<string, Shortage>();
-  const shortages = index.ingredients.map(({ id }) => {
-    if (availableIds.has(id)) {
-      return null;
+  function getShortage(id: string): Shortage {
+    let shortage = shortagesById.get(id);
+    if (!shortage) {
+      shortage = createShortage(id);
+      shortagesById.set(id, shortage);
     }
-    const shortage = shortagesById.get(id) ?? createShortage(id);
-    shortagesById.set(id, shortage);
     return shortage;
-  });
-  return { pantry, availableIds, shortages };
+  }
+
+  const isAvailable = index.ingredients.map(({ id }) => availableIds.has(id));
+  return { pantry, availableIds, isAvailable, getShortage };
 }
