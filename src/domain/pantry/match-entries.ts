@@ -42,7 +42,7 @@ function addSubstitution(match: PantryMatch, shortage: Shortage): boolean {
   return true;
 }
 
-/** Adds `shortage` to what `match` misses, and returns whether one purchase still supplies it all. */
+/** Adds `shortage` to what `match` misses, and returns whether one purchase supplies it all. */
 function addMissingIngredient(match: PantryMatch, { id, purchaseIds }: Shortage): boolean {
   if (match.missingIds.length === 0) {
     match.missingIds = [id];

@@ -10,7 +10,7 @@ import { updateRecipeIndex } from './recipe-index';
 import { isEmptyQuery, type SearchQuery } from './search-query';
 import { searchRecipes } from './search-recipes';
 
-/** The lines that each chip must match, written out so that the reference shares no matching code. */
+/** The lines that each chip must match, listed so that the reference needs no catalog. */
 const LINES_BY_CHIP: Record<string, string[]> = {
   gin: ['Gin', 'London dry gin'],
   limes: ['Limes', 'lime juice'],
