@@ -7,7 +7,14 @@ import {
   type RimDesign,
   type StalkDesign,
 } from './garnish-designs';
-import { createHeap, placeOnRim, placeOnTop, placeSkewer, placeStalk } from './placement';
+import {
+  createHeap,
+  placeFloat,
+  placeOnRim,
+  placeSkewer,
+  placeSprig,
+  placeStalk,
+} from './placement';
 import { drawBombilla, drawLadle, drawPaperStraw, drawWideStraw } from './utensils';
 
 type InteriorDesign = Exclude<GarnishDesign, RimDesign>;
@@ -89,8 +96,10 @@ export function arrangeGarnishes(serving: Serving): GarnishLayers {
       standing.unshift(placeStalk(serving, design, offset));
     } else if (design.kind === 'piece') {
       standing.push(placeSkewer(serving, design, offset));
+    } else if (design.kind === 'sprig') {
+      resting.push(placeSprig(serving, design, offset));
     } else {
-      resting.push(placeOnTop(serving, design, offset));
+      resting.push(placeFloat(serving, design, offset));
     }
   });
   const rim = rimDesigns.map((design, index) => placeOnRim(serving, design, rimAngles[index] ?? 0));

@@ -20,9 +20,15 @@ export interface StalkDesign {
   draw: (depth: number) => Drawing;
 }
 
+/** A bunch of leaves that is planted in the drink. */
+export interface SprigDesign {
+  kind: 'sprig';
+  drawing: Drawing;
+}
+
 /** Rests on top of the drink, with the origin of `drawing` raised by `elevation`. */
-export interface RestingDesign {
-  kind: 'sprig' | 'float';
+export interface FloatDesign {
+  kind: 'float';
   drawing: Drawing;
   elevation: number;
 }
@@ -37,7 +43,7 @@ export interface PieceDesign {
   isImmersed?: boolean;
 }
 
-export type GarnishDesign = RimDesign | StalkDesign | RestingDesign | PieceDesign;
+export type GarnishDesign = RimDesign | StalkDesign | SprigDesign | FloatDesign | PieceDesign;
 
 export const GARNISH_DESIGNS: Record<Garnish, GarnishDesign> = {
   'lemon-wheel': { kind: 'rim', drawing: drawCitrusWheel('lemon') },
@@ -74,9 +80,9 @@ export const GARNISH_DESIGNS: Record<Garnish, GarnishDesign> = {
   cranberry: { kind: 'piece', drawing: berries.drawCranberry(), radius: 15.5, count: 3 },
   grape: { kind: 'piece', drawing: berries.drawGrape(), radius: 21, count: 2 },
   ginger: { kind: 'piece', drawing: vegetables.drawGingerSlice(), radius: 20, count: 2 },
-  mint: { kind: 'sprig', drawing: herbs.drawSprig(herbs.drawMintLeaf), elevation: -6 },
-  basil: { kind: 'sprig', drawing: herbs.drawSprig(herbs.drawBasilLeaf), elevation: -6 },
-  sage: { kind: 'sprig', drawing: herbs.drawSprig(herbs.drawSageLeaf), elevation: -6 },
+  mint: { kind: 'sprig', drawing: herbs.drawSprig(herbs.drawMintLeaf) },
+  basil: { kind: 'sprig', drawing: herbs.drawSprig(herbs.drawBasilLeaf) },
+  sage: { kind: 'sprig', drawing: herbs.drawSprig(herbs.drawSageLeaf) },
   'passion-fruit': { kind: 'float', drawing: tropicalFruit.drawPassionFruitHalf(), elevation: 10 },
   'star-anise': { kind: 'float', drawing: spices.drawStarAnise(), elevation: 8 },
   'coffee-beans': { kind: 'float', drawing: spices.drawCoffeeBeans(), elevation: 6 },

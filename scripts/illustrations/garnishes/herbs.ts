@@ -5,6 +5,8 @@ import { createVerticalGradient } from '../graphics/gradients';
 import { fillEllipse, fillPath, strokePath } from '../graphics/shapes';
 import type { Drawing } from '../graphics/svg';
 
+export const STEM_COLOR = '#4E9444';
+
 /** Draws a leaf that points up from the origin, given the path data of its right half. */
 function drawLeaf(halfOutline: string, color: string, veins: string): Drawing {
   const veinColor = fadeColor(lightenColor(color, 0.6), 0.7);
@@ -46,7 +48,7 @@ export function drawSageLeaf(shade = 0): Drawing {
   );
 }
 
-/** Draws a bunch of leaves whose stem enters the drink at the origin. */
+/** Draws a bunch of leaves whose stem ends at the origin. */
 export function drawSprig(drawHerbLeaf: (shade: number) => Drawing): Drawing {
   const leaves = [
     { y: -34, angle: -30, scale: 0.92, shade: 0.3 },
@@ -58,7 +60,7 @@ export function drawSprig(drawHerbLeaf: (shade: number) => Drawing): Drawing {
     { y: -16, angle: 32, scale: 0.54, shade: 0 },
   ];
   return [
-    strokePath('M0 0V-44', '#4E9444', 5),
+    strokePath('M0 0V-44', STEM_COLOR, 5),
     leaves.map(({ shade, ...transform }) => applyTransform(transform, drawHerbLeaf(shade))),
   ];
 }

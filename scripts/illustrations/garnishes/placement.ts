@@ -1,10 +1,17 @@
-import type { PieceDesign, RestingDesign, RimDesign, StalkDesign } from './garnish-designs';
+import type {
+  FloatDesign,
+  PieceDesign,
+  RimDesign,
+  SprigDesign,
+  StalkDesign,
+} from './garnish-designs';
+import { STEM_COLOR } from './herbs';
 import { drawPick } from './utensils';
 import { darkenColor, fadeColor } from '../graphics/color';
 import { applyTransform } from '../graphics/compositing';
 import { convertToDegrees, getEllipsePoint, spreadEvenly } from '../graphics/geometry';
 import { getClearance, getRadius } from '../graphics/profile';
-import { fillEllipse } from '../graphics/shapes';
+import { fillEllipse, strokePath } from '../graphics/shapes';
 import type { Drawing } from '../graphics/svg';
 import { submergeDrawing } from '../liquid/submersion';
 import type { Serving } from '../serving';
@@ -23,6 +30,10 @@ interface StandingPose {
 const STALK_CLEARANCE = 14;
 const MIN_DEPTH = 84;
 const DEPTH_STEP = 4;
+/** Puts a garnish just in front of a mound's peak. */
+const RESTING_DEPTH = 0.14;
+const MAX_LEAN_ANGLE = 34;
+const MAX_SPRIG_Y = 16;
 
 /** `offset` runs from -1 at the left of the rim to 1 at the right. */
 function getStandingPose(
@@ -89,24 +100,35 @@ export function placeSkewer(
   return submergeDrawing(serving, applyTransform(transform, skewer), isVisibleInDrink ? 0.9 : 0);
 }
 
-export function placeOnTop(
+export function placeFloat(
   serving: Serving,
-  { kind, drawing, elevation }: RestingDesign,
+  { drawing, elevation }: FloatDesign,
   offset: number,
 ): Drawing {
   const { vessel, surfaceColor, moundKind, random } = serving;
-  const [x, y] = getTopPoint(serving, [offset, moundKind ? 0.14 : 0]);
-  const angle = offset * (kind === 'sprig' || moundKind ? 34 : 0) + random.getNumber(-4, 4);
-  const hasContactShadow = kind === 'float' && moundKind === undefined;
+  const [x, y] = getTopPoint(serving, [offset, moundKind ? RESTING_DEPTH : 0]);
+  const angle = (moundKind ? offset * MAX_LEAN_ANGLE : 0) + random.getNumber(-4, 4);
   return applyTransform({ x, y, scale: vessel.contentScale }, [
-    hasContactShadow &&
+    moundKind === undefined &&
       fillEllipse([2, 6], [40, 8], fadeColor(darkenColor(surfaceColor, 0.7), 0.3)),
     applyTransform({ y: -elevation, angle }, drawing),
   ]);
 }
 
+/** Over a low surface, a stem holds the leaves up at the rim, where they clear the wall. */
+export function placeSprig(serving: Serving, { drawing }: SprigDesign, offset: number): Drawing {
+  const { vessel, random } = serving;
+  const [x, topY] = getTopPoint(serving, [offset, RESTING_DEPTH]);
+  const y = Math.min(topY + 6, MAX_SPRIG_Y);
+  const angle = offset * MAX_LEAN_ANGLE + random.getNumber(-4, 4);
+  return [
+    strokePath(`M${x} ${y}V${topY}`, STEM_COLOR, 5),
+    applyTransform({ x, y, angle, scale: vessel.contentScale }, drawing),
+  ];
+}
+
 /** Returns the pieces as a heap of three, or alone if the design has a single piece. */
-export function createHeap({ drawing, radius, count }: PieceDesign): RestingDesign {
+export function createHeap({ drawing, radius, count }: PieceDesign): FloatDesign {
   const heap = [
     applyTransform({ x: radius * 0.1, y: -radius * 0.9, angle: 8, scale: 0.9 }, drawing),
     [-1, 1].map((side) =>

@@ -12,11 +12,10 @@ import { drawBasilLeaf, drawMintLeaf } from '../garnishes/herbs';
 import { drawAppleWedge, drawPeachWedge } from '../garnishes/orchard-fruit';
 import { drawFruitCube, drawPineappleChunk } from '../garnishes/tropical-fruit';
 import { drawCucumberSlice, drawGingerSlice } from '../garnishes/vegetables';
-import { fadeWhite } from '../graphics/color';
 import { applyClip, applyOpacity, applyTransform, repeatDrawing } from '../graphics/compositing';
 import { getEllipsePoint, ORIGIN, spreadEvenly, type Circle } from '../graphics/geometry';
 import { getRadius, traceFrontWall } from '../graphics/profile';
-import { fillCircle, fillEllipse } from '../graphics/shapes';
+import { fillEllipse } from '../graphics/shapes';
 import type { Drawing } from '../graphics/svg';
 import { isTranslucent, type Serving } from '../serving';
 import { findFreeCenter } from './scattering';
@@ -32,7 +31,7 @@ interface InclusionDesign {
   isSinking?: boolean;
 }
 
-const SEED = [fillCircle(ORIGIN, 6, fadeWhite(0.35)), fillEllipse(ORIGIN, [2.4, 3.4], '#2B2320')];
+const SEED = fillEllipse(ORIGIN, [1.8, 3], '#2B2320');
 const SLICE_LAYOUT = { radius: 58, scale: 0.7, count: 3 };
 const WEDGE_LAYOUT = { radius: 60, scale: 0.62, count: 4 };
 const LEAF_LAYOUT = { radius: 38, scale: 0.68, count: 7 };
@@ -68,7 +67,7 @@ const INCLUSION_DESIGNS: Record<Inclusion, InclusionDesign> = {
     isSinking: true,
   },
   jelly: { drawing: drawFruitCube('#4D2A17'), radius: 19, scale: 0.9, count: 0, isSinking: true },
-  seeds: { drawing: SEED, radius: 6, scale: 1, count: 70 },
+  seeds: { drawing: SEED, radius: 6, scale: 1, count: 50 },
 };
 
 const HIGHBALL_SECTION_AREA = 27000;

@@ -91,7 +91,7 @@ function drawTexture(serving: Serving): Drawing {
   const depth = vessel.cavity.bottomY;
   switch (spec.texture) {
     case 'clear':
-      return drawGlow(serving);
+      return !spec.isLayered && drawGlow(serving);
     case 'speckled':
       return [
         drawGrains(depth / 4, 2.3, fadeColor(darkenColor(topColor, 1), 0.45)),
