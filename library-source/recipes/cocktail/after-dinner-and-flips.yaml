@@ -19,7 +19,7 @@
     - Fine-strain into a chilled glass in one quick pour, so that the foam comes along with the liquid.
     - Wait 30 seconds for a firm tan head to form, then set the coffee beans in the center.
   servingTip: Serve it in place of both coffee and dessert when the night has some way to go.
-  info: Dick Bradsell created it in 1980s London for a customer who wanted waking up. The foam comes from fresh coffee and hard shaking, with no cream involved. Strong moka pot coffee is the best substitute for espresso.
+  info: A London customer asked for something to wake her up, and this was what Dick Bradsell made her. The foam comes from fresh coffee and hard shaking, with no cream involved. Strong moka pot coffee is the best substitute for espresso.
   illustrationSpec:
     colors: ['#59331C', '#27140B']
     texture: cloudy
@@ -70,7 +70,7 @@
     - Pour the crème de menthe, crème de cacao and cream over ice in a shaker.
     - Shake fast for 12 seconds to work in some air, then strain into a small glass from the freezer.
     - Scrape a little chocolate over the top with a peeler and lay the mint leaf beside it.
-  servingTip: Pass small glasses of it when you would otherwise pass the after-dinner mints.
+  servingTip: Serve it as dessert with thin chocolate wafers, or blend it with vanilla ice cream as they do in Wisconsin.
   info: Tujague's restaurant in New Orleans claims this mint chocolate classic and still serves it. Use the clear crème de cacao, because the dark kind turns the pastel green to khaki.
   illustrationSpec:
     colors: ['#CDF2D4', '#92DDAC']
@@ -97,7 +97,7 @@
     - Add the cream at the last moment and shake for 15 seconds, before the juice has a chance to split it.
     - Strain into a small chilled coupe and garnish with a fine orange twist.
   servingTip: Almond biscotti or a plain butter cookie is all it needs after a meal.
-  info: Vanilla-scented Galliano, orange and cream add up to something very like an orange cream ice pop with a hint of anise. Stay with heavy cream, since milk is more likely to curdle against the juice.
+  info: With only a spoonful of cream, this is lighter than most dessert cocktails, like orange sherbet with Galliano's vanilla and anise behind it. Stay with heavy cream, since milk is more likely to curdle against the juice.
   illustrationSpec:
     colors: ['#FFF0B8', '#FBD878']
     texture: creamy
@@ -164,7 +164,7 @@
     - { name: Irish cream, amount: 30, unit: ml }
     - { name: vanilla ice cream, amount: 130, unit: g }
     - { name: ice, amount: 100, unit: g }
-    - { name: chocolate syrup, amount: 1, unit: tbsp, note: For the glass }
+    - { name: chocolate syrup, amount: 1, unit: tbsp, note: For the glass, isOptional: true }
     - { name: whipped cream, amount: 15, unit: g, note: To top, isOptional: true }
   steps:
     - Streak the inside of a hurricane glass with most of the chocolate syrup and freeze it for 3 minutes, so that the streaks hold.
@@ -272,7 +272,7 @@
   prepMinutes: 4
   ingredients:
     - { name: brandy, amount: 60, unit: ml }
-    - { name: whole milk, amount: 105, unit: ml, note: Cold }
+    - { name: milk, amount: 105, unit: ml, note: 'Whole, cold' }
     - { name: simple syrup, amount: 22.5, unit: ml }
     - { name: vanilla extract, amount: 0.5, unit: tsp }
     - { name: ice, unit: to_taste }
@@ -330,7 +330,7 @@
     - { name: pisco, amount: 90, unit: ml }
     - { name: carob syrup, amount: 30, unit: ml, note: Peruvian algarrobina if possible }
     - { name: evaporated milk, amount: 105, unit: ml, note: Cold }
-    - { name: egg yolk, amount: 18, unit: g }
+    - { name: egg yolk, amount: 18, unit: g, note: For richness, isOptional: true }
     - { name: simple syrup, amount: 15, unit: ml }
     - { name: ice, amount: 100, unit: g }
     - { name: ground cinnamon, unit: to_taste, note: For dusting, isOptional: true }
@@ -416,7 +416,7 @@
     - Pour in the remaining soda slowly, stirring as you go, until a snowy head rises to the rim.
     - Balance the cherry on top on a pick.
   servingTip: Get it out on Christmas Eve with warm mince pies.
-  info: Britain's favorite retro Christmas drink turns Dutch egg liqueur into something like fizzy custard. British recipes call the mixer lemonade, meaning the clear, sparkling kind, and the lime keeps it all from cloying.
+  info: Britain's favorite retro Christmas drink turns Dutch egg liqueur into something like fizzy custard. Lime keeps it from cloying. Advocaat does not keep like other liqueurs, so do not count on last year's open bottle.
   illustrationSpec:
     colors: ['#FEF4BE', '#FAE07A']
     texture: creamy

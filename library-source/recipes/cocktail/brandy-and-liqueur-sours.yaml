@@ -129,8 +129,8 @@
     - { name: maraschino cherries, amount: 2, unit: piece, note: To garnish, isOptional: true }
     - { name: lemon, amount: 1, unit: piece, note: 'Twist, to garnish', isOptional: true }
   steps:
-    - Whip the amaretto, lemon juice, bourbon, simple syrup and egg white in a closed shaker for 15 seconds.
-    - Open it, fill with ice and shake for 12 seconds, until the foam is fine and glossy.
+    - Shake the amaretto, lemon juice, bourbon, simple syrup and egg white without ice for 15 seconds to start the foam.
+    - Fill the shaker with ice and shake for 12 seconds more, until the foam is fine and glossy.
     - Strain over new ice in a rocks glass, coaxing out the last of the foam.
     - Finish with the cherries and the lemon twist.
   servingTip: It can stand in for dessert, with a square of dark chocolate alongside.
@@ -288,7 +288,7 @@
     - { name: orange, amount: 1, unit: piece, note: 'Twist, to garnish', isOptional: true }
   steps:
     - Shake the Aperol, lemon juice, egg white and simple syrup with ice for 10 seconds.
-    - Strain into a cup, empty the shaker and pour the drink back in.
+    - Strain into a cup, throw out the ice and pour the drink back into the shaker.
     - Shake for 15 seconds more, which builds a tall foam without adding water.
     - Pour into a chilled coupe and squeeze the orange twist over the foam.
   servingTip: Light enough for late afternoon, it goes well with potato chips and green olives.

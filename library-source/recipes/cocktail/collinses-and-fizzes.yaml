@@ -217,7 +217,7 @@
   prepMinutes: 2
   ingredients:
     - { name: gin, amount: 52.5, unit: ml }
-    - { name: lime, amount: 30, unit: g, note: Cut crosswise }
+    - { name: lime, amount: 30, unit: g, note: Halved crosswise }
     - { name: soda water, amount: 120, unit: ml, note: Chilled }
     - { name: ice, unit: to_taste }
   steps:
@@ -252,7 +252,7 @@
     - Put the gin, lemon juice, syrup and ice in a shaker and have the lid ready.
     - Add the milk last and shake at once, hard, for 15 seconds. If it sits with the lemon it will curdle.
     - Strain over fresh ice in a highball glass and add the soda water a little at a time, because milk foams quickly.
-    - Garnish with the lemon slice and serve straight away.
+    - Garnish with the lemon slice and serve right away.
   servingTip: Have it around midday with a soft, crustless egg salad sandwich.
   info: The Tokyo Kaikan served as a club for American officers after the Second World War, and the story is that milk disguised their morning Gin Fizzes. It is light and tangy, much like a sparkling yogurt drink.
   illustrationSpec:

@@ -153,7 +153,7 @@
     - Shake the gin, Cointreau, Lillet Blanc and lemon juice with ice for 15 seconds.
     - Fine-strain into the scented glass and finish with the orange twist.
   servingTip: One is plenty at a late brunch, where it cuts through eggs Benedict or smoked salmon.
-  info: The Savoy Cocktail Book of 1930 made this the best known of the old morning-after drinks. It tastes light and lemony, with anise only at the finish, but three of its four main parts are alcohol.
+  info: The Savoy Cocktail Book of 1930 made this the best known of the old morning-after drinks. It tastes light and lemony, with anise only at the finish, but only one of its four equal parts is juice.
   illustrationSpec:
     colors: ['#FCF6CF', '#F2E394']
     texture: cloudy
@@ -187,7 +187,7 @@
 - id: monkey-gland
   name: Monkey Gland
   sourceId: iba
-  tags: [Sour, Classic, Fruity, Herbal]
+  tags: [Classic, Fruity, Herbal]
   glass: Martini
   servings: 1
   prepMinutes: 4
@@ -212,7 +212,7 @@
 - id: paradise
   name: Paradise
   sourceId: iba
-  tags: [Sour, Classic, Fruity]
+  tags: [Classic, Fruity, Sweet]
   glass: Nick and Nora
   servings: 1
   prepMinutes: 3
@@ -470,7 +470,7 @@
 - id: bronx
   name: Bronx
   sourceId: traditional
-  tags: [Sour, Classic, Citrus, Aperitif]
+  tags: [Classic, Citrus, Aperitif]
   glass: Martini
   servings: 1
   prepMinutes: 4
@@ -542,7 +542,7 @@
     - Add ice, shake for 12 seconds more and strain into the glass.
     - Lay the lemon twist on the foam.
   servingTip: Serve it at teatime with scones, turning the sugared side of the rim toward the drinker.
-  info: Audrey Saunders created this sour at Bemelmans Bar in New York. The egg white softens the tannin much as milk does in a cup of tea. It is not cooked, so use pasteurized if you avoid raw egg.
+  info: New York bartender Audrey Saunders modeled this sour on tea served with lemon and sugar. The egg white softens the tannin much as milk does in a cup of tea. It is not cooked, so use pasteurized if you avoid raw egg.
   illustrationSpec:
     colors: ['#EBCB98', '#CF9A55']
     texture: cloudy

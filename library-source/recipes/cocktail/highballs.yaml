@@ -17,7 +17,7 @@
     - Pour the cola down the side of the glass to keep its fizz.
     - Stir once and set the lime wedge on the rim.
   servingTip: Serve it with salted plantain chips or a pressed ham and pork sandwich.
-  info: The name was the rallying cry of Cuban independence, and the drink followed American cola to the island around 1900. Lime is what makes it more than a rum and cola, so squeeze it fresh.
+  info: The name was the rallying cry of Cuban independence, and the drink followed American cola to the island around 1900. Lime is what keeps the cola from cloying, so squeeze it fresh.
   illustrationSpec:
     colors: ['#8A4720', '#3A1A0C']
     texture: clear
@@ -150,7 +150,7 @@
     - { name: lemon, amount: 1, unit: piece, note: 'Wedge, to squeeze', isOptional: true }
   steps:
     - Wipe the lemon wedge around the rim of a highball glass and fill the glass with ice.
-    - Add the vodka and turn it through the ice for 10 seconds, because warm spirit flattens bubbles.
+    - Add the vodka and stir it with the ice for 10 seconds, because warm spirit flattens bubbles.
     - Pour in the soda water and squeeze the wedge over the top.
   servingTip: It clashes with nothing, which makes it a safe choice beside spicy or vinegary food.
   info: With no sugar and little flavor, it succeeds on cold and carbonation alone. Club soda contains mineral salts and tastes slightly fuller than seltzer.
@@ -258,7 +258,7 @@
     - Measure the whiskey into a highball glass and bury it in ice.
     - Top with the lemon-lime soda and stir just until the color is an even pale gold.
     - Pinch in the lime wedge for the acidity that the soda lacks.
-  servingTip: Lean into its era and serve it with pretzels and onion dip.
+  servingTip: Keep the snacks just as simple, with pretzels and onion dip.
   info: The sevens are Seagram's 7 Crown and 7UP, a bar call that peaked in the 1970s. A mild blend is the point, as the drink should taste like citrus soda with a little vanilla behind it.
   illustrationSpec:
     colors: ['#FAF0C8', '#EFD68C']
@@ -275,7 +275,7 @@
   servings: 1
   prepMinutes: 2
   ingredients:
-    - { name: blanco tequila, amount: 45, unit: ml }
+    - { name: tequila, amount: 45, unit: ml, note: Blanco }
     - { name: sparkling mineral water, amount: 180, unit: ml, note: Very cold }
     - { name: lime juice, amount: 15, unit: ml }
     - { name: ice, unit: to_taste }
@@ -301,7 +301,7 @@
   servings: 1
   prepMinutes: 3
   ingredients:
-    - { name: blanco tequila, amount: 60, unit: ml }
+    - { name: tequila, amount: 60, unit: ml, note: Blanco }
     - { name: cola, amount: 120, unit: ml, note: Made with cane sugar if possible }
     - { name: lime juice, amount: 15, unit: ml }
     - { name: coarse salt, unit: to_taste, note: For the rim }
@@ -402,7 +402,7 @@
     - Fill with ice, add the white port and swirl to chill it.
     - Lengthen with the tonic water and add the mint.
   servingTip: In the Douro Valley it arrives before lunch with warm salted almonds.
-  info: Porto's summer aperitif is rounder than a gin and tonic, with pear and nut flavors and about half the alcohol. Look for "dry" or "extra dry" on the label, and refrigerate the bottle after opening.
+  info: Porto's summer aperitif is rounder than a gin and tonic, with pear and nut flavors and a good deal less alcohol. Look for "dry" or "extra dry" on the label, and refrigerate the bottle after opening.
   illustrationSpec:
     colors: ['#FBF3CB', '#F0DC92']
     texture: clear

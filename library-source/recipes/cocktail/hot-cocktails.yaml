@@ -104,7 +104,7 @@
     - { name: dark rum, amount: 45, unit: ml, note: Jamaican if possible }
     - { name: hot water, amount: 120, unit: ml, note: Just boiled }
     - { name: sugar, amount: 2, unit: tsp, note: White or brown }
-    - { name: lemon, amount: 1, unit: piece, note: Wedge }
+    - { name: lemon, amount: 1, unit: piece, note: 'Wedge, to squeeze', isOptional: true }
   steps:
     - Put the sugar in a heatproof glass, pour the hot water over it and stir until the water is clear again.
     - Wait 1 minute for it to drop to about 80°C (175°F), then add the rum.
@@ -122,10 +122,10 @@
   sourceId: traditional
   tags: [Hot, Regional, Spiced, Winter]
   glass: Small glass
-  servings: 4
+  servings: 6
   prepMinutes: 30
   ingredients:
-    - { name: aguardiente, amount: 150, unit: ml }
+    - { name: aguardiente, amount: 180, unit: ml }
     - { name: cinnamon sticks, amount: 4, unit: piece, note: Plus more to garnish }
     - { name: panela, amount: 90, unit: g, note: 'Chopped, or use brown sugar' }
     - { name: water, amount: 720, unit: ml }
@@ -163,7 +163,7 @@
     - Warm over low heat for about 2 minutes, whisking all the time, to 60°C (140°F). Much hotter and the egg in the liqueur will curdle.
     - Pour into a small heatproof glass, pile on the whipped cream and dust with cocoa.
   servingTip: Serve it with a teaspoon once the skis are off for the day.
-  info: Mountain huts across the Italian Alps sell this bright yellow drink, which tastes like warm zabaglione. The name means little bomb, and a splash of hot milk will soften it if you find it too strong.
+  info: Mountain huts across the Italian Alps sell this bright yellow drink, which tastes like warm zabaglione. Everything under the cream is liquor, so stir in a splash of hot milk if you find it too strong.
   illustrationSpec:
     colors: ['#FDDC6C', '#F5B935']
     texture: creamy
@@ -195,7 +195,7 @@
     - Warm over low heat for 5 minutes, to about 70°C (160°F), without letting it bubble.
     - Stir in the rum away from the stove, ladle into mugs and add an orange slice to each.
   servingTip: It belongs at the end of a day of sledding, with apple strudel or a plate of Kaiserschmarrn.
-  info: Austria's hunter's tea is drier and stronger than mulled wine. Huts there use Inländer rum, which is scented with vanilla and butterscotch, and often add fruit schnapps. If yours is the 80% kind, use half as much.
+  info: Black tea gives Austria's hunter's drink a brisker, more tannic edge than mulled wine. Huts there use Inländer rum, which is scented with vanilla and butterscotch, and often add fruit schnapps. If yours is the 80% kind, use half as much.
   illustrationSpec:
     colors: ['#B4482E', '#76201E']
     texture: cloudy

@@ -149,7 +149,7 @@
     - Add the cranberry juice and stir until the glass feels cold in your hand.
     - Perch the lime wedge on top for anyone who wants it sharper.
   servingTip: In December, drop in frozen cranberries, which look festive and do not dilute it.
-  info: Named for the cranberry country of Massachusetts, it was promoted by growers looking to sell more juice. A splash of soda makes it a Rose Kennedy, and orange juice makes it a Madras.
+  info: Named for the cranberry country of Massachusetts, it was promoted by growers looking to sell more juice. Replace a quarter of the cranberry with orange juice and you have a Madras.
   illustrationSpec:
     colors: ['#E8506A', '#B3163A']
     texture: clear
@@ -182,9 +182,33 @@
     garnishes: [pineapple]
     effects: [straw]
 
+- id: greyhound
+  name: Greyhound
+  sourceId: traditional
+  tags: [Highball, Citrus, Classic, Refreshing]
+  glass: Rocks
+  servings: 1
+  prepMinutes: 4
+  ingredients:
+    - { name: gin, amount: 45, unit: ml, note: Or vodka }
+    - { name: grapefruit juice, amount: 90, unit: ml, note: Freshly squeezed }
+    - { name: ice, unit: to_taste }
+    - { name: simple syrup, amount: 1, unit: tsp, note: For sharp fruit, isOptional: true }
+    - { name: grapefruit, amount: 1, unit: slice, note: To garnish, isOptional: true }
+  steps:
+    - Taste the grapefruit juice. Ruby fruit needs nothing, but stir the simple syrup into a sharp white one.
+    - Pour the gin and the juice over large cubes of ice in a rocks glass.
+    - Stir for 15 seconds, since juice from room-temperature fruit is slow to chill, and stand the grapefruit slice in the glass.
+  servingTip: It is dry enough to drink with lunch, particularly a crab and avocado salad.
+  info: Most bars now pour vodka unless you ask, but gin is the older choice, and its juniper brings out the piney side of the fruit. A glass holds enough grapefruit to interfere with some prescription medicines.
+  illustrationSpec:
+    colors: ['#FDD6C2', '#F79E8A']
+    texture: cloudy
+    ice: cubed
+    garnishes: [grapefruit-wheel]
+
 - id: salty-dog
   name: Salty Dog
-  aliases: [Greyhound]
   sourceId: traditional
   tags: [Highball, Citrus, Classic, Brunch]
   glass: Tumbler
@@ -198,10 +222,10 @@
     - { name: grapefruit, amount: 1, unit: piece, note: 'Wedge, to garnish', isOptional: true }
   steps:
     - Wet the outer edge of a tumbler with a little grapefruit juice, roll it in the salt and tap off the loose grains.
-    - Place the ice in by hand to spare the rim, then add the vodka and the rest of the juice.
+    - Lower in the ice without knocking the rim, then add the vodka and the rest of the juice.
     - Stir a few times and add the grapefruit wedge.
   servingTip: Make it in winter, when grapefruit is at its best, to go with huevos rancheros.
-  info: Salt suppresses bitterness, so the juice seems sweeter although nothing sweet is added. Leave the rim bare and the same drink is a Greyhound. Grapefruit interacts with some medicines, so check the label if you take any.
+  info: Salt suppresses bitterness, so the juice seems sweeter although nothing sweet is added. That rim is what sets it apart from a Greyhound. Grapefruit interacts with some medicines, so check the label if you take any.
   illustrationSpec:
     colors: ['#FCC2AC', '#F58C7C']
     texture: cloudy
@@ -227,7 +251,7 @@
     - Give the vodka and orange juice a quick stir in a highball glass full of ice.
     - Spoon the Galliano over the top cubes, so that its scent is the first thing you notice.
     - Fold the orange slice around the cherry and pin them with a pick.
-  servingTip: Go all in on the decade and pour it at a fondue party.
+  servingTip: Pour it at a retro party, next to the fondue pot.
   info: A cartoon surfer in Galliano's advertising made this one of the biggest drinks of the 1970s. The liqueur's vanilla and anise turn a plain Screwdriver into something like an orange cream pop.
   illustrationSpec:
     colors: ['#FCE04E', '#FDB634', '#F99F26']
@@ -388,7 +412,7 @@
     - Add the Campari and ice and stir for 10 seconds.
     - Ease in the tonic water, lift the ice once and garnish with the grapefruit slice.
   servingTip: It is light enough for lunch and cuts neatly through tempura or fried calamari.
-  info: Despite the Italian name, this is a standard of Japanese bars, and it is unrelated to the ice cream. All three ingredients are bitter, yet together they taste gentler than any one alone.
+  info: Despite the Italian name, this is a standard of Japanese bars, and it is unrelated to the ice cream. All three ingredients are bitter, yet together they taste gentler than any one alone. Choose another drink if a medicine you take warns against grapefruit.
   illustrationSpec:
     colors: ['#FBA898', '#EF5A58']
     texture: cloudy
@@ -413,7 +437,7 @@
     - Aim the orange juice at the top cube and pour slowly, so that it stays above the dark layer.
     - Add the orange wedge and a stirrer, and mix well before drinking.
   servingTip: Offer it to the guest who wants something mild while the others are drinking beer.
-  info: Nearly every izakaya and karaoke bar in Japan lists this jammy blackcurrant drink. Cassis browns and loses its fruit once opened, so store the bottle in the refrigerator.
+  info: Nearly every izakaya and karaoke bar in Japan lists this jammy blackcurrant drink. With cold oolong tea in place of the juice it becomes a Cassis Oolong, which is much less sweet.
   illustrationSpec:
     colors: ['#FFC247', '#F28A3C', '#7A1540']
     texture: cloudy

@@ -42,7 +42,7 @@
     - { name: water, amount: 2, unit: tsp }
     - { name: crushed ice, unit: to_taste }
   steps:
-    - Melt the powdered sugar into the water in a julep cup. Strip in the mint leaves and rub them gently up the sides with a muddler.
+    - Dissolve the powdered sugar in the water in a julep cup. Strip in the mint leaves and rub them gently up the sides with a muddler.
     - Add the bourbon and half fill the cup with crushed ice.
     - Churn for 20 seconds, holding the cup by its rim, until frost forms on the metal.
     - Mound more crushed ice on top and push in a thick bunch of mint.
@@ -58,7 +58,7 @@
 - id: whiskey-smash
   name: Whiskey Smash
   sourceId: traditional
-  tags: [Herbal, Citrus, Classic, Summer]
+  tags: [Herbal, Sour, Citrus, Classic, Summer]
   glass: Rocks
   servings: 1
   prepMinutes: 5
@@ -214,7 +214,7 @@
     - Twirl a swizzle stick or long spoon up and down through it for 20 seconds. The strong liqueur will melt the ice quickly.
     - Refill with crushed ice, add the mint and grate a little nutmeg over everything.
   servingTip: It has enough flavor to drink alongside a Thai green curry.
-  info: San Francisco bartender Marcovaldo Dionysos used a monastery liqueur where rum would normally go. At 55 percent alcohol it needs no other spirit, and pineapple makes its herbs taste lush instead of medicinal.
+  info: San Francisco bartender Marcovaldo Dionysos used a monastery liqueur where rum would normally go. Chartreuse is 55 percent alcohol, so no other spirit is needed, and pineapple makes its herbs taste lush instead of medicinal.
   illustrationSpec:
     colors: ['#E9F2A2', '#B9D553']
     texture: cloudy
@@ -241,7 +241,7 @@
     - Crush the thick cucumber slices in a shaker with their skin on, since that is where the color is.
     - Add the mint, gin, lime juice, simple syrup and ice, and shake for 12 seconds.
     - Fine-strain into a chilled coupe to remove the seeds, and garnish with the thin cucumber slice.
-  servingTip: It cools things down beside spicy tuna or Vietnamese summer rolls.
+  servingTip: It cools things down beside spicy tuna rolls or harissa-rubbed lamb.
   info: Cucumber turns a Southside into this greener, softer drink from the New York bars of the 2000s. For a tall version, strain it over ice and add soda water.
   illustrationSpec:
     colors: ['#DDF1C0', '#A9D888']

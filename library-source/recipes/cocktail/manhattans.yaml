@@ -91,7 +91,7 @@
     - { name: ice, unit: to_taste }
     - { name: maraschino cherry, amount: 1, unit: piece, note: To garnish, isOptional: true }
   steps:
-    - Blot the syrup from the cherry, which would muddy the malt, and put it in a chilled glass.
+    - Put the cherry in the point of a chilled martini glass.
     - Stir the Scotch, vermouth and bitters with ice for 25 seconds, until the outside of the mixing glass fogs.
     - Strain over the cherry in a slow, steady stream.
   servingTip: It suits a wet evening, an armchair and a dish of smoked almonds.
@@ -200,7 +200,7 @@
     - Put the aromatic bitters and orange bitters in a mixing glass, then the Chartreuse, vermouth and rye.
     - Stir with plenty of ice for 30 seconds, until the cubes have rounded corners.
     - Strain into a chilled glass and pinch the lemon twist a hand's width above it, for a light mist of oil.
-  servingTip: A wedge of Comté or another nutty mountain cheese picks up its alpine herbs.
+  servingTip: Nod to the neighborhood's Polish delis and serve it with kielbasa and mustard.
   info: Michael McIlroy followed the Red Hook with this lighter, honeyed variation at Milk & Honey. Despite the name it takes yellow Chartreuse; the green kind would overpower the vermouth.
   illustrationSpec:
     colors: ['#DE9C40', '#B46420']
@@ -372,7 +372,7 @@
     - { name: ice, unit: to_taste }
     - { name: lemon, amount: 1, unit: piece, note: 'Twist, to garnish', isOptional: true }
   steps:
-    - Smell the dry vermouth, which fades first. If it is still fresh, measure it into a mixing glass with the sweet vermouth.
+    - Measure the sweet vermouth and dry vermouth into a mixing glass, keeping them exactly even, since the sweet one easily takes over.
     - Add the rye, bitters and ice, and stir smoothly for 30 seconds.
     - Strain into a chilled glass and garnish with the lemon twist, which suits this drier drink better than a cherry.
   servingTip: Choose it over the sweet version when a shrimp cocktail or roast chicken is on the way.

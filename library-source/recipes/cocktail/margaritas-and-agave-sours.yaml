@@ -34,14 +34,15 @@
   ingredients:
     - { name: reposado tequila, amount: 60, unit: ml }
     - { name: lime juice, amount: 30, unit: ml }
-    - { name: agave syrup, amount: 30, unit: ml, note: Thinned with water if thick }
+    - { name: agave syrup, amount: 30, unit: ml, note: Measured after thinning }
+    - { name: water, unit: to_taste, note: To thin the syrup }
     - { name: ice, unit: to_taste }
     - { name: lime, amount: 1, unit: slice, note: 'Wheel, to garnish', isOptional: true }
   steps:
-    - Check the agave syrup before you measure it. If it pours like honey, thin it half and half with water, or the drink will be too sweet.
-    - Shake the syrup, tequila and lime juice with ice for 10 seconds.
+    - Mix some bottled agave syrup half and half with water and measure from that mixture. At full strength it would make the drink far too sweet.
+    - Shake the thinned syrup, tequila and lime juice with ice for 10 seconds.
     - Strain over fresh ice in a rocks glass and tuck in the lime wheel.
-  servingTip: Serve it without salt, as the restaurant does, next to cochinita pibil or carnitas.
+  servingTip: Leave the rim unsalted and serve it next to cochinita pibil or carnitas.
   info: Julio Bermejo dropped the orange liqueur from the Margarita at Tommy's, his family's restaurant in San Francisco. Sweetening with the plant that tequila comes from makes this the best version for showing off a good bottle.
   illustrationSpec:
     colors: ['#F5F0C0', '#E3D98A']
@@ -64,7 +65,7 @@
     - { name: ice, unit: to_taste }
     - { name: lime, amount: 1, unit: slice, note: 'Wheel, to garnish', isOptional: true }
   steps:
-    - Fill your jigger to the same line with the mezcal, Chartreuse, Aperol and lime juice in turn, emptying each into a shaker.
+    - Pour the mezcal, Chartreuse, Aperol and lime juice into a shaker. Be sure the Chartreuse is the yellow one, as green would bury the Aperol.
     - Add ice and shake sharply for 12 seconds.
     - Strain through a tea strainer into a cold coupe to keep ice chips out, and add the lime wheel if you want a garnish.
   servingTip: Equal parts are easy to double, so shake two at once and share a plate of grilled corn.
@@ -88,7 +89,7 @@
     - { name: lime juice, amount: 22.5, unit: ml }
     - { name: simple syrup, amount: 15, unit: ml }
     - { name: maraschino liqueur, amount: 1, unit: tsp }
-    - { name: egg white, amount: 1, unit: dash, isOptional: true }
+    - { name: egg white, amount: 3, unit: dash, isOptional: true }
     - { name: ice, unit: to_taste }
     - { name: lime, amount: 1, unit: piece, note: 'Twist, to garnish', isOptional: true }
   steps:
@@ -111,11 +112,11 @@
   servings: 2
   prepMinutes: 7
   ingredients:
-    - { name: tequila, amount: 105, unit: ml, note: 'Blanco, from the freezer' }
+    - { name: tequila, amount: 120, unit: ml, note: 'Blanco, from the freezer' }
     - { name: lime juice, amount: 60, unit: ml }
     - { name: triple sec, amount: 45, unit: ml }
     - { name: agave syrup, amount: 30, unit: ml }
-    - { name: ice, amount: 380, unit: g }
+    - { name: ice, amount: 320, unit: g }
     - { name: coarse salt, unit: to_taste, note: For the rims, isOptional: true }
     - { name: lime, amount: 2, unit: slice, note: 'Wheels, to garnish', isOptional: true }
   steps:

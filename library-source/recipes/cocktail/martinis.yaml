@@ -14,7 +14,7 @@
     - { name: lemon, amount: 1, unit: piece, note: 'Twist, if preferred', isOptional: true }
   steps:
     - Freeze a martini glass for 10 minutes.
-    - Pour the vermouth and gin into a mixing glass and add hard, dry ice until it stands well above the liquid.
+    - Pour the vermouth and gin into a mixing glass and add ice cubes straight from the freezer until they stand well above the liquid.
     - Stir smoothly for 30 seconds, keeping the spoon against the wall so that no air gets in.
     - Strain into the frosted glass. Add the olive for a savory drink, or the oil of a lemon twist for a brighter one.
   servingTip: Hold it by the stem and drink it while it is still very cold, ideally with oysters.
@@ -311,7 +311,7 @@
     - Dash the bitters into a chilled stemmed glass and tilt it until the inside is streaked.
     - Leave the excess in for a spicier drink, or tip it out for a paler one.
     - Stir the gin with ice for 40 seconds and strain it onto the bitters, then add the lemon twist.
-  servingTip: Put a small jug of ice water beside it, so that the drinker can lengthen it to taste.
+  servingTip: Put a small pitcher of ice water beside it, so that the drinker can lengthen it to taste.
   info: A favorite of Royal Navy officers, it has nothing to do with the sweet berry gins sold under the same name. It is bone dry, with clove and cinnamon over the juniper.
   illustrationSpec:
     colors: ['#FADBCB', '#F0AC96']
@@ -336,7 +336,7 @@
     - Mix the rum, blanc vermouth and curaçao in a mixing glass, then add the grenadine, which should give only a blush.
     - Add ice and stir for 30 seconds.
     - Strain into a chilled coupe and turn the orange twist over it.
-  servingTip: Serve it at dusk with ham croquettes, ahead of roast pork and black beans.
+  servingTip: Serve it at dusk with guava paste and white cheese, ahead of ropa vieja.
   info: Havana's elegant stirred rum drink was popular with Americans escaping Prohibition. It needs the softly sweet blanc style of vermouth; the dry kind, which many recipes list, leaves it thin and sharp.
   illustrationSpec:
     colors: ['#FBC9A0', '#F0925F']
@@ -432,7 +432,7 @@
     - { name: ice, unit: to_taste }
   steps:
     - Drop half the cucumber into a mixing glass, uncrushed, and pour the sake and gin over it.
-    - Stir with ice for 20 seconds, long enough to pick up a hint of its scent.
+    - Stir with ice for 20 seconds, long enough to pick up a hint of cucumber.
     - Strain into a cold martini glass and float the remaining cucumber on the surface.
   servingTip: Keep the food delicate, such as scallops, cold tofu or white-fish sushi.
   info: Sake is too subtle to use by the splash like vermouth, so here it outweighs the gin. A junmai ginjo brings melon and pear, which a soft, citrusy gin leaves room for.

@@ -53,7 +53,6 @@
 
 - id: horses-neck
   name: Horse's Neck
-  aliases: [Brandy and Ginger]
   sourceId: iba
   tags: [Classic, Highball, Refreshing]
   glass: Highball
@@ -264,10 +263,10 @@
     - { name: ice, unit: to_taste }
     - { name: lime, amount: 2, unit: piece, note: Wedges, isOptional: true }
   steps:
-    - Fill a highball glass to the brim with ice, since a few lonely cubes melt fast, and pour in the whiskey.
+    - Pour the whiskey into a highball glass full of ice and swirl until the cubes settle.
     - Squeeze in a wedge of lime and follow it with the ginger ale.
     - Stir just once and put another wedge on the rim.
-  servingTip: Keep small cans of ginger ale cold for game night, so that every round with the burgers has full fizz.
+  servingTip: For game night, chill small cans of ginger ale so that every round has its full fizz.
   info: Soft, fruity Irish whiskey and ginger ale make one of the easiest ways into whiskey. The squeeze of lime is what makes it a buck, and it keeps the soda from tasting sticky by the end.
   illustrationSpec:
     colors: ['#F6DF9E', '#E3B258']
@@ -321,7 +320,7 @@
     - { name: jalapeño, amount: 1, unit: slice, note: To garnish, isOptional: true }
     - { name: lime, amount: 1, unit: piece, note: 'Wedge, to garnish', isOptional: true }
   steps:
-    - Dissolve the salt in the lime juice in a glass or a lined copper mug. Added later, it would make the soda foam over.
+    - Swirl the salt and lime juice together in a copper mug. It must be a lined one, since acid eats into bare copper; otherwise use a glass.
     - Pour in the tequila, fill with ice and top with the ginger beer.
     - Stir lightly, add the lime wedge and float the jalapeño slice, taking it out once the drink is hot enough for you.
   servingTip: On taco night it saves you from shaking a Margarita for every guest.

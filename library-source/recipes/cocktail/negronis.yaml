@@ -155,7 +155,6 @@
 
 - id: kingston-negroni
   name: Kingston Negroni
-  aliases: [Rum Negroni]
   sourceId: traditional
   tags: [Modern classic, Bitter, Spirit-forward, After dinner]
   glass: Rocks
@@ -205,7 +204,6 @@
 
 - id: rosita
   name: Rosita
-  aliases: [Tequila Negroni]
   sourceId: traditional
   tags: [Bitter, Spirit-forward, Aperitif]
   glass: Rocks
@@ -248,7 +246,7 @@
     - Spin ice around an empty mixing glass to chill it, and pour away the meltwater.
     - Add the gin, dry vermouth and Campari, and stir for 30 seconds.
     - Strain into a frosted martini glass and release the oil of the lemon twist over it.
-  servingTip: Keep to its hometown and serve it with fried artichokes or supplì.
+  servingTip: Serve it with Roman snacks, such as fried artichokes or supplì.
   info: Rome's Hotel Excelsior is the home of this drink, which is the red of a cardinal's robes. It sits halfway between a Negroni and a Dry Martini, and suits anyone who finds the first too sweet.
   illustrationSpec:
     colors: ['#F8826A', '#E23C38']

@@ -47,7 +47,7 @@
     - Empty the rocks glass, leaving only a film of absinthe, and strain the drink into it.
     - Squeeze the lemon twist over the top and rest it on the rim rather than in the drink.
   servingTip: Serve it with no ice and the glass mostly empty, because that space holds the scent of anise and lemon.
-  info: New Orleans has named this its official cocktail. Most bars there pour rye, which is drier and spicier than cognac, and half of each is excellent too. Peychaud's gives the red glow and has no real substitute.
+  info: Louisiana lawmakers made this the official cocktail of New Orleans in 2008. Most bars there pour rye, which is drier and spicier than cognac, and half of each is excellent too. Peychaud's gives the red glow and has no real substitute.
   illustrationSpec:
     colors: ['#E5823F', '#BC4423']
     texture: clear
@@ -269,7 +269,7 @@
     - { name: ice, unit: to_taste }
     - { name: orange, amount: 1, unit: piece, note: 'Twist, to garnish', isOptional: true }
   steps:
-    - Match the fernet with the simple syrup in a mixing glass, then add the rye and bitters.
+    - Measure the fernet and simple syrup into a mixing glass, then add the rye and bitters.
     - Stir with ice for 30 seconds, until the menthol smell recedes behind the whiskey.
     - Strain into a chilled Nick and Nora glass and garnish with the orange twist.
   servingTip: It follows a steak or braised short ribs better than most desserts would.

@@ -42,7 +42,7 @@
     - Shake the rum, grapefruit juice, maraschino and lime juice with plenty of ice for 15 seconds. The extra chill softens its dry edge.
     - Strain into the cold glass and pinch the grapefruit twist over it before hanging it on the rim.
   servingTip: Its dryness suits ceviche or grilled shrimp at the start of a meal.
-  info: El Floridita in Havana made Ernest Hemingway's Daiquiris with double rum and no sugar. Maraschino is the only sweetener in this version, so choose ruby grapefruit over white unless you like a real pucker.
+  info: El Floridita in Havana made Ernest Hemingway's Daiquiris with double rum and no sugar. Maraschino is the only sweetener in this version, so choose ruby grapefruit over white unless you like a real pucker. Either kind can interact with some prescription medicines.
   illustrationSpec:
     colors: ['#FCE6D6', '#F8C4AC']
     texture: cloudy
@@ -305,7 +305,7 @@
     - Let the crust dry for 2 minutes while you measure the rum, curaçao, syrup and remaining lemon juice into a shaker.
     - Shake with ice for 12 seconds and strain into the center of the glass, stopping below the sugar.
     - Wind the orange twist into a spiral and hang it inside the rim.
-  servingTip: Turn the glass as you drink to get cinnamon sugar with each sip; it makes a good opener for Thanksgiving.
+  servingTip: Rim the glasses an hour ahead for a fall party, and pass gingersnaps or candied pecans.
   info: Tony Abou-Ganim created this spiced rum Sidecar in 1996 for the Starlight Room, high above San Francisco's Powell Street cable car line. If your rum is a very sweet one, cut back the syrup.
   illustrationSpec:
     colors: ['#F7D48A', '#E8A548']
@@ -333,7 +333,7 @@
     - Pour in the aguardiente and spin the whisk for 15 seconds more.
     - Strain into small glasses, with no ice, and add an orange wedge to each if you like.
   servingTip: Madeiran taverns serve it with peanuts in the shell and brined lupin beans.
-  info: On Madeira this is mixed to order with a notched wooden stick, and the fishermen's version from Câmara de Lobos uses only lemon and sugar. Nothing dilutes it, so it is much stronger than its honeyed taste suggests. White rhum agricole is the closest match for the local spirit.
+  info: On Madeira this is mixed to order with a notched wooden stick, and the fishermen's version from Câmara de Lobos uses only lemon and sugar. There is no ice to dilute it, so it is much stronger than its honeyed taste suggests. White rhum agricole is the closest match for the local spirit.
   illustrationSpec:
     colors: ['#FDDF7A', '#F7B733']
     texture: cloudy
@@ -357,7 +357,7 @@
     - Shake with ice for 12 seconds, until frost forms on the tin.
     - Strain into a chilled Nick and Nora glass and notch the lime wedge onto the rim for anyone who wants it tarter.
   servingTip: Pass a tray of these with hot ham croquetas while dinner finishes cooking.
-  info: This pink Daiquiri was so popular after Prohibition that in 1936 a New York court ruled it had to be made with Bacardí rum. Grenadine is its only sweetener, so use one made from real pomegranate.
+  info: This pink Daiquiri was so popular after Prohibition that in 1936 a New York court ruled it had to be made with Bacardí rum. It should be rosy and tart, and a deep red one has had too much grenadine.
   illustrationSpec:
     colors: ['#F9A9AE', '#EC6479']
     texture: cloudy

@@ -135,10 +135,10 @@
   prepMinutes: 2
   ingredients:
     - { name: lager, amount: 240, unit: ml, note: Very cold }
-    - { name: lemon soda, amount: 210, unit: ml, note: Very cold }
+    - { name: lemon-lime soda, amount: 240, unit: ml, note: Very cold }
     - { name: lemon, amount: 1, unit: slice, note: 'Wheel, to garnish', isOptional: true }
   steps:
-    - Rinse a pint glass under the cold tap, which helps keep the foam in check, and pour in the lemon soda.
+    - Rinse a pint glass under the cold tap, which helps keep the foam in check, and pour in the lemon-lime soda.
     - When it has stopped hissing, tip the glass and slide the lager down the side.
     - Bring it upright to finish with a finger of foam, and add the lemon wheel. It needs no stirring.
   servingTip: Have it after a bike ride or yard work, with a soft pretzel.
@@ -161,13 +161,13 @@
     - { name: stout, amount: 90, unit: ml, note: 'Dry Irish, chilled' }
     - { name: sparkling wine, amount: 90, unit: ml, note: 'Brut Champagne is traditional' }
   steps:
-    - Decant the stout into a small jug and let it settle for 1 minute, which makes it easier to control.
+    - Decant the stout into a small pitcher and let it settle for 1 minute, which makes it easier to control.
     - Half fill a flute with the cold sparkling wine and wait for the foam to drop.
     - Add the stout in a trickle over the back of a spoon, pausing whenever the head nears the rim.
   servingTip: Both halves are classic partners for raw oysters, and together they are better still.
   info: London tradition says it was first poured in 1861, in mourning for Prince Albert. The wine lifts the roasted heaviness of the stout, and a dry cava does that as well as Champagne.
   illustrationSpec:
-    colors: ['#1F120C', '#3D2213', '#A8742E']
+    colors: ['#4A2A16', '#1F120C']
     texture: clear
     topping: foam
     toppingColor: '#EBD9B8'

@@ -117,7 +117,7 @@
   servings: 1
   prepMinutes: 5
   ingredients:
-    - { name: blanco tequila, amount: 45, unit: ml }
+    - { name: tequila, amount: 45, unit: ml, note: Blanco }
     - { name: lime juice, amount: 37.5, unit: ml }
     - { name: tomato juice, amount: 30, unit: ml, note: Chilled }
     - { name: orange juice, amount: 15, unit: ml }

@@ -67,7 +67,7 @@
     - Pour the juice into a flute, tip the glass toward the bottle and add the prosecco slowly.
     - Dip a spoon to the bottom once and garnish with the orange twist.
   servingTip: One bottle makes ten, so put it in an ice bucket beside a pitcher of juice and get on with the eggs Benedict.
-  info: It is named for the fluffy yellow mimosa flower, and London's Buck's Fizz is the same idea with a larger share of wine. There is no ice in it, so refrigerate the oranges along with the bottle the night before.
+  info: It is named for the fluffy yellow mimosa flower, while the British call it Buck's Fizz and tend to pour more wine. There is no ice in it, so refrigerate the oranges along with the bottle the night before.
   illustrationSpec:
     colors: ['#FFE07A', '#FDB833']
     texture: cloudy
@@ -123,7 +123,7 @@
     - Add the Champagne very slowly, as the sugar makes it surge. Do not stir.
     - Garnish with the orange twist and the cherry.
   servingTip: For a party, line up the flutes with their sugar and cognac beforehand and add the wine as each guest arrives.
-  info: A version appears in Jerry Thomas's bar guide of 1862. The cube sends up a steady thread of bubbles as it crumbles, so the drink starts dry and ends sweet and spiced. Loose sugar would only make it boil over.
+  info: A version appears in Jerry Thomas's bar guide of 1862. The cube sends up a steady thread of bubbles as it crumbles, so the drink starts dry and ends sweet and spiced. Loose sugar would only make it foam over.
   illustrationSpec:
     colors: ['#FAEBB4', '#F0C870', '#D98A40']
     texture: clear
@@ -334,7 +334,7 @@
     - { name: orange, amount: 1, unit: slice, note: To garnish, isOptional: true }
     - { name: green olive, amount: 1, unit: piece, note: To garnish, isOptional: true }
   steps:
-    - Turn the Campari with ice in a big wine glass for 10 seconds, so that it will not warm the wine.
+    - Stir the Campari with ice in a big wine glass for 10 seconds, so that it will not warm the wine.
     - Add the prosecco, then the soda water, and give the ice a single lift.
     - Put in the orange slice, and the olive on a skewer long enough to reach.
   servingTip: Eat the olive halfway through, and have salami or something fried on the table.
@@ -392,7 +392,7 @@
     - Stir in the prosecco a splash at a time, waiting whenever the pink foam climbs.
     - Pour into cold flutes and put a small strawberry on each rim.
   servingTip: Carry it in on a spring breakfast tray with brioche or ricotta pancakes.
-  info: Italians make this sibling of the Bellini before the peaches ripen, and it is named for the opera composer. A short rest in sugar draws more color and scent out of the berries than puréeing alone.
+  info: Italians make this sibling of the Bellini before the peaches ripen, and it is named for the opera composer. The purée can wait in the refrigerator for a day, but add the wine only when the glasses are out.
   illustrationSpec:
     colors: ['#FA9A9A', '#E8404E']
     texture: cloudy
@@ -544,7 +544,7 @@
     - Count the Angostura and Peychaud's bitters into a mixing glass. It will look like too much, and it is meant to.
     - Add the bourbon, triple sec and ice, stir for 15 seconds and strain into a flute.
     - Fill with the sparkling wine and trail a long orange twist over the side.
-  servingTip: Give it to whiskey drinkers when a toast is called for, with country ham biscuits.
+  servingTip: Give it to whiskey drinkers when a toast is called for, with a plate of cheese straws.
   info: Adam Seger presented it in the 1990s as a lost recipe of Louisville's Seelbach Hotel, then admitted in 2016 that he had made it up. His version takes seven dashes of each bitters, so add more if you enjoy clove and anise.
   illustrationSpec:
     colors: ['#F5AE6C', '#DB6234']

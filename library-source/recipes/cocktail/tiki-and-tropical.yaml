@@ -133,7 +133,7 @@
     - Add the rum and a scoop of crushed ice, and shake for 10 seconds.
     - Pour into a hurricane glass and fill with more crushed ice.
     - Grate nutmeg generously over the top and add the orange slice.
-  servingTip: Mix a jug of it without the rum for a day on the water, and spike each cup to order.
+  servingTip: Mix a pitcher without the rum for a beach picnic, then add rum and nutmeg to each cup to order.
   info: It comes from the Soggy Dollar Bar in the British Virgin Islands, where customers swim in from their boats. Pusser's is the customary rum, and the nutmeg is what keeps it from being only sweet.
   illustrationSpec:
     colors: ['#FDE9B4', '#F3C572']
@@ -191,7 +191,7 @@
     - Combine the rum, passion fruit syrup and lemon juice in your largest shaker, with the grenadine if you want it red.
     - Shake with plenty of crushed ice for 10 seconds.
     - Empty the shaker into a hurricane glass and add crushed ice up to the flare.
-    - Flag it with the orange slice and cherry.
+    - Spear the orange slice and cherry on one pick and set it across the rim.
   servingTip: It is a double, so make it last through a Mardi Gras plate of jambalaya.
   info: Pat O'Brien's in New Orleans made it famous in the 1940s, in a glass shaped like a hurricane lamp. The early recipe was only rum, passion fruit and lemon, and much tangier than today's powdered mixes.
   illustrationSpec:
@@ -308,7 +308,7 @@
     - { name: crushed ice, unit: to_taste }
     - { name: mint, amount: 1, unit: piece, note: 'Sprig, to garnish', isOptional: true }
   steps:
-    - Cut the honey syrup with the grapefruit juice and lime juice in a shaker.
+    - Thin the honey syrup with the grapefruit juice and lime juice in a shaker.
     - Add the Demerara rum, Jamaican rum and white rum, and shake with crushed ice for 8 seconds.
     - Open the shaker, add the soda water and strain into a double rocks glass.
     - Pack with fresh crushed ice and add the mint.
@@ -457,7 +457,7 @@
     - { name: pineapple, amount: 2, unit: piece, note: 'Wedges, to garnish', isOptional: true }
   steps:
     - Blend the strawberries, lime juice, simple syrup, half the rum and a third of the ice for 30 seconds.
-    - Scrape that into a jug, put it in the freezer and rinse the blender well.
+    - Scrape that into a pitcher, put it in the freezer and rinse the blender well.
     - Blend the cream of coconut and pineapple juice with the remaining rum and ice for 25 seconds, until equally thick.
     - Divide the red mixture among hurricane glasses, spoon the white one over it and add the pineapple wedges.
   servingTip: Move the straw up and down to choose your flavor, then swirl the last third together.
@@ -492,7 +492,7 @@
     - Rub the handle of a swizzle stick or whisk between your hands to churn it for 30 seconds, until a frothy head rises.
     - Strain into rocks glasses over a little more crushed ice and give each an orange slice.
   servingTip: Set the pitcher in the middle of the table with the strainer on top, next to bowls of fish chowder.
-  info: Bermudians call this their national drink, and the Swizzle Inn is its best-known home. It is made by the jug, and the froth is the sign that it has been churned enough.
+  info: Bermudians call this their national drink, and the Swizzle Inn is its best-known home. It is made by the pitcher, and the froth is the sign that it has been churned enough.
   illustrationSpec:
     colors: ['#F4B35C', '#D8772E']
     texture: cloudy
@@ -601,14 +601,16 @@
     - { name: ice, unit: to_taste }
     - { name: orange, amount: 1, unit: slice, note: To garnish, isOptional: true }
   steps:
-    - Put the coconut rum, dark rum, apricot liqueur, pineapple juice and lime juice in a shaker or any jug with a tight lid.
+    - Put the coconut rum, dark rum, apricot liqueur, pineapple juice and lime juice in a shaker or a jar with a tight lid.
     - Add a handful of ice and shake for 15 seconds, until there is a good layer of foam.
     - Pour into a tumbler, top up the ice and garnish with the orange slice.
-  servingTip: Take the jug to the beach and serve it in plain cups with grilled fish.
+  servingTip: Take a batch to the beach and serve it in plain cups with grilled fish.
   info: Emily Cooper created it at her Blue Bee Bar on Green Turtle Cay in the Bahamas. Her family still keeps the recipe secret, so this follows the usual guess, in which apricot rounds out the coconut.
   illustrationSpec:
     colors: ['#FBD772', '#EBA23A']
     texture: cloudy
     ice: cubed
+    topping: foam
+    toppingColor: '#FFF3D0'
     garnishes: [orange-wheel]
     effects: [straw]

@@ -107,7 +107,7 @@
 
 - id: porn-star-martini
   name: Porn Star Martini
-  aliases: [Pornstar, Passion Fruit Martini]
+  aliases: [Pornstar Martini, Passion Fruit Martini]
   sourceId: traditional
   tags: [Modern classic, Tropical, Sour, Fruity]
   glass: Coupe

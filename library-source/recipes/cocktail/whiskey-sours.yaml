@@ -16,7 +16,7 @@
     - { name: maraschino cherry, amount: 1, unit: piece, note: To garnish, isOptional: true }
   steps:
     - Measure the bourbon, lemon juice and simple syrup into a shaker.
-    - If you want the foam, add the egg white and shake for 15 seconds while everything is still at room temperature.
+    - If you want the foam, add the egg white and shake for 15 seconds before any ice goes in.
     - Fill with ice and shake for 12 seconds, until the shaker is almost too cold to hold.
     - Strain over fresh ice in a rocks glass and garnish with the orange slice and cherry.
   servingTip: It stands up well to barbecue, fried chicken and anything else smoky or rich.
@@ -40,11 +40,11 @@
     - { name: red wine, amount: 15, unit: ml, note: Dry and fruity }
     - { name: lemon juice, amount: 30, unit: ml }
     - { name: simple syrup, amount: 22.5, unit: ml }
-    - { name: egg white, amount: 3, unit: dash }
+    - { name: egg white, amount: 3, unit: dash, note: For a softer texture, isOptional: true }
     - { name: ice, unit: to_taste }
     - { name: lemon, amount: 1, unit: piece, note: 'Twist, to garnish', isOptional: true }
   steps:
-    - Shake the rye, lemon juice, simple syrup and egg white hard with ice for 15 seconds.
+    - Put the rye, lemon juice, simple syrup and the egg white, if using, in a shaker with ice and shake hard for 15 seconds.
     - Strain into a rocks glass over fresh ice, leaving a finger of room at the top.
     - Hold a spoon upside down just above the surface and dribble the red wine over it, so that it spreads into a band.
     - Set the lemon twist on the rim without disturbing the layers.
@@ -148,7 +148,7 @@
     - { name: ice, unit: to_taste }
     - { name: lemon, amount: 1, unit: piece, note: 'Twist, to garnish', isOptional: true }
   steps:
-    - Measure the honey syrup into a shaker, then use the same jigger for the lemon juice and bourbon to rinse out every drop.
+    - Combine the bourbon, lemon juice and honey syrup in a shaker. Straight honey will not do, because it hardens as soon as it is cold.
     - Shake with ice for 12 seconds, until a light froth forms.
     - Strain into a rocks glass over the biggest piece of ice you have and tuck the lemon twist beside it.
   servingTip: Make it on the first cool evening of fall, with sharp cheddar and sliced apple.
@@ -238,7 +238,7 @@
 - id: blood-and-sand
   name: Blood and Sand
   sourceId: traditional
-  tags: [Sour, Classic, Fruity, Smoky]
+  tags: [Classic, Fruity, Smoky]
   glass: Nick and Nora
   servings: 1
   prepMinutes: 4
@@ -289,7 +289,7 @@
 - id: algonquin
   name: Algonquin
   sourceId: traditional
-  tags: [Sour, Classic, Fruity, Aperitif]
+  tags: [Classic, Fruity, Aperitif]
   glass: Nick and Nora
   servings: 1
   prepMinutes: 3
