@@ -36,7 +36,7 @@
   ingredients:
     - { name: ground coffee, amount: 20, unit: g, note: 'Very light roast, coarse grind' }
     - { name: ground cardamom, amount: 2, unit: tsp, note: Freshly and coarsely ground }
-    - { name: saffron, unit: to_taste }
+    - { name: saffron, unit: to_taste, isOptional: true }
     - { name: water, amount: 600, unit: ml }
     - { name: cloves, amount: 2, unit: piece, isOptional: true }
   steps:
@@ -44,7 +44,7 @@
     - Put the cardamom, cloves and a pinch of saffron in a warmed dallah or a thermos.
     - Let the coffee settle off the heat for 2 minutes, then strain it onto the spices.
     - Close the pot and infuse for 5 minutes.
-    - Pour into small handleless cups, filling each only a third of the way.
+    - Pour through a small strainer into handleless cups, filling each only a third of the way.
   servingTip: Offer dates, hand each cup with your right hand, and keep refilling until the guest wiggles the empty cup.
   info: The welcome drink of the Arabian Peninsula is golden, unsweetened and as much cardamom as coffee. It needs beans roasted only to tan, which Middle Eastern groceries sell as Saudi or Gulf roast.
   illustrationSpec:
@@ -153,7 +153,6 @@
   illustrationSpec:
     colors: ['#DB9440', '#A9541C']
     texture: clear
-    garnishes: [cinnamon-stick]
     effects: [steam]
 
 - id: kahawa-tangawizi
@@ -180,7 +179,6 @@
   illustrationSpec:
     colors: ['#6C3D1B', '#351A0B']
     texture: cloudy
-    garnishes: [ginger]
     effects: [steam]
 
 - id: hawaij-coffee
@@ -197,7 +195,7 @@
     - { name: ground cardamom, amount: 0.25, unit: tsp }
     - { name: ground cinnamon, amount: 0.125, unit: tsp }
     - { name: clove, amount: 1, unit: piece }
-    - { name: sugar, amount: 2, unit: tsp }
+    - { name: sugar, amount: 2, unit: tsp, isOptional: true }
     - { name: water, amount: 300, unit: ml }
   steps:
     - Crush the clove finely and mix it with the ginger, cardamom and cinnamon to make the hawaij.

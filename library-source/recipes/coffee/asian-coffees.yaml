@@ -37,7 +37,7 @@
     - { name: egg yolk, amount: 36, unit: g, note: At room temperature }
     - { name: sweetened condensed milk, amount: 45, unit: ml }
     - { name: hot water, amount: 180, unit: ml }
-    - { name: vanilla extract, amount: 0.25, unit: tsp }
+    - { name: vanilla extract, amount: 0.25, unit: tsp, isOptional: true }
     - { name: cocoa powder, unit: to_taste, note: For dusting, isOptional: true }
   steps:
     - Start the ground coffee and hot water dripping through a phin or a small paper filter.
@@ -166,7 +166,7 @@
     - Melt the jaggery in the water over medium heat, add the cracked spices and the ginger, and simmer for 6 minutes.
     - Stir in the ground coffee and tulsi, turn off the heat and cover for 3 minutes.
     - Strain into glasses, leaving the sediment in the pan.
-  servingTip: Sip it as hot as you can on a rainy evening.
+  servingTip: Make it on a rainy evening, with banana chips or a hot lentil vada.
   info: Sukku is Tamil for dried ginger, which burns deeper than fresh. Coffee is only a seasoning in this Kerala-style version, and many homes in Tamil Nadu leave it out altogether.
   illustrationSpec:
     colors: ['#94561F', '#552A0E']
@@ -207,7 +207,7 @@
   prepMinutes: 7
   ingredients:
     - { name: ground coffee, amount: 14, unit: g, note: Fine grind }
-    - { name: sugar, amount: 2, unit: tsp }
+    - { name: sugar, amount: 2, unit: tsp, isOptional: true }
     - { name: hot water, amount: 200, unit: ml, note: Boiling }
   steps:
     - Put the ground coffee and sugar straight into a heatproof glass.
@@ -296,9 +296,9 @@
     - Simmer the tea in the water, covered, for 5 minutes, until nearly black.
     - Add the evaporated milk and sugar and heat until it steams again.
     - Strain into a pitcher, add the coffee and stir.
-    - Taste before pouring. If you can tell at once which one is in charge, add a little more of the other.
-  servingTip: Order it the Hong Kong diner way, with peanut butter French toast; it is just as good over ice.
-  info: The name refers to mandarin ducks, an odd-looking pair that symbolize a happy marriage. About three parts coffee to seven of milk tea gives you the aroma of one and the smooth grip of the other.
+    - Pour it into the empty pan and back twice, until smooth and lightly frothy, then fill warm cups.
+  servingTip: Serve it the Hong Kong diner way, with peanut butter French toast; it is just as good over ice.
+  info: The name refers to mandarin ducks, whose mismatched pairs symbolize a happy marriage. About three parts coffee to seven of milk tea gives you the aroma of one and the smooth grip of the other.
   illustrationSpec:
     colors: ['#C48E58', '#A06634']
     texture: creamy

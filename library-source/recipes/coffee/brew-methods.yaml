@@ -1,6 +1,6 @@
 - id: pour-over-coffee
   name: Pour-Over Coffee
-  aliases: [V60]
+  aliases: [V60 Coffee, Hand Drip Coffee]
   sourceId: traditional
   tags: [Brewed, Hot, Classic, Breakfast]
   glass: Glass mug
@@ -24,7 +24,7 @@
 
 - id: french-press-coffee
   name: French Press Coffee
-  aliases: [Cafetière, Plunger Coffee]
+  aliases: [Cafetière Coffee, Plunger Coffee]
   sourceId: traditional
   tags: [Brewed, Hot, Classic, Breakfast]
   glass: Mug
@@ -118,7 +118,7 @@
 
 - id: drip-coffee
   name: Drip Coffee
-  aliases: [Filter Coffee, Black Coffee]
+  aliases: [Filter Coffee]
   sourceId: traditional
   tags: [Brewed, Hot, Classic, Breakfast]
   glass: Mug
@@ -227,7 +227,7 @@
     - Cover and steep in the refrigerator for 14 to 18 hours.
     - Pour through a sieve to remove most of the grounds, then through a paper filter. Let it drip without squeezing.
     - Serve over ice, adding a splash of water if it is stronger than you like.
-  servingTip: Start a jar on Sunday afternoon; strained and refrigerated, it covers the working week.
+  servingTip: Start a jar on Sunday afternoon; strained and refrigerated, it keeps for a week.
   info: Cold water draws out coffee's chocolate and malt flavors and leaves much of the sharpness behind. The work takes ten minutes, but allow at least 14 hours for steeping. It tastes mild and still carries plenty of caffeine.
   illustrationSpec:
     colors: ['#7B421C', '#2F160A']
@@ -261,7 +261,7 @@
 
 - id: immersion-dripper-coffee
   name: Immersion Dripper Coffee
-  aliases: [Clever Dripper]
+  aliases: [Clever Dripper Coffee]
   sourceId: traditional
   tags: [Brewed, Hot, Breakfast]
   glass: Glass mug
@@ -275,7 +275,7 @@
     - Boil the water and pour it in first, then add the ground coffee and stir it under. This order keeps the paper from clogging.
     - Steep for 2 minutes, nudge the crust so that it sinks, and wait 30 seconds more.
     - Set the dripper on a mug to open the valve and let it drain for about 1 minute.
-  servingTip: Choose this on mornings when you would sooner butter the toast than stand over a kettle.
+  servingTip: Choose this on mornings when you would rather butter the toast than stand over a kettle.
   info: It steeps like a French press and filters like a pour-over, giving a sweet, full cup with no silt. Pouring technique makes no difference, so the result is the same every day.
   illustrationSpec:
     colors: ['#80451F', '#40200D']

@@ -38,7 +38,7 @@
     - { name: sugar, amount: 3, unit: tbsp }
     - { name: water, amount: 280, unit: ml }
   steps:
-    - Load a moka pot with the water and ground coffee and set it over medium heat. Put the sugar in a small pitcher.
+    - Load a moka pot with the water, below the safety valve, and the ground coffee, untamped. Set it over medium heat and put the sugar in a small pitcher.
     - Pour the very first drops of coffee onto the sugar, only enough to dampen it, and return the pot to the stove.
     - Beat the sugar hard with a spoon for 2 minutes, until it turns into a pale, sticky cream. Take the pot off when it gurgles.
     - Stir in the rest of the coffee gently and let the foam rise.
@@ -151,7 +151,7 @@
 
 - id: cafe-chorreado
   name: Café Chorreado
-  aliases: [Costa Rican Coffee]
+  aliases: [Chorreador Coffee]
   sourceId: traditional
   tags: [Regional, Brewed, Hot, Breakfast]
   glass: Mug
@@ -213,7 +213,7 @@
     - Get it spinning with a long spoon, then run the coffee syrup into the whirl.
     - Keep stirring for 10 seconds, until it is an even beige with no dark ring at the bottom.
   servingTip: In Providence it washes down hot wieners with meat sauce and onions.
-  info: Rhode Island made this its official state drink in 1993. Think of chocolate milk with coffee in the chocolate's place, sweet and mild, and never served over ice.
+  info: Rhode Island made this its official state drink in 1993. Think of chocolate milk with coffee in the chocolate's place, sweet and mild. Ice would thin it, so the milk has to be very cold.
   illustrationSpec:
     colors: ['#E6CDAA', '#D1AC7E']
     texture: creamy

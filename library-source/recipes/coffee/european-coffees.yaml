@@ -101,14 +101,14 @@
     - { name: espresso, amount: 60, unit: ml }
     - { name: heavy cream, amount: 60, unit: ml, note: Cold }
     - { name: hot water, amount: 60, unit: ml }
-    - { name: powdered sugar, amount: 1, unit: tsp }
+    - { name: powdered sugar, amount: 1, unit: tsp, note: For dusting, isOptional: true }
   steps:
     - Whip the cream, unsweetened, for about 2 minutes, until it stands up on the whisk.
     - Combine the espresso and hot water in a glass with a handle.
     - Cover the coffee from edge to edge with a thick cap of the cream.
     - Sift the powdered sugar over it at the table.
   servingTip: Do not stir. Drink the hot coffee through the cold cream, between forkfuls of apple strudel.
-  info: It is named for Vienna's one-horse carriages, whose drivers are said to have held the glass in one hand and the reins in the other. The lid of cream does keep the coffee hot for a remarkably long time.
+  info: It is named for Vienna's one-horse carriages, whose drivers are said to have held the glass in one hand and the reins in the other. Whip the cream firmly, or it will melt into the coffee before the first sip.
   illustrationSpec:
     colors: ['#5C3118', '#2A1409']
     texture: clear

@@ -14,7 +14,7 @@
     - Swirl the mug until no syrup clings to the bottom.
     - Steam the milk to a fine, shiny foam at 62°C (145°F) and pour it in, slowly at first and faster toward the rim.
   servingTip: A blueberry scone or a finger of shortbread suits its custardy sweetness.
-  info: Vanilla makes milk seem sweeter than it is, so this uses about half the syrup of a coffee chain. If you have none, sugar and a few drops of vanilla extract dissolve readily in the hot shot.
+  info: Vanilla makes milk seem sweeter than it is, so try this amount of syrup before adding more. If you have none, sugar and a few drops of vanilla extract dissolve readily in the hot shot.
   illustrationSpec:
     colors: ['#DFBC90', '#C79A66']
     texture: creamy
@@ -89,7 +89,7 @@
     - { name: espresso, amount: 60, unit: ml }
     - { name: white chocolate, amount: 35, unit: g, note: Finely chopped }
     - { name: milk, amount: 210, unit: ml }
-    - { name: salt, unit: to_taste }
+    - { name: salt, unit: to_taste, isOptional: true }
     - { name: whipped cream, amount: 20, unit: g, note: To top, isOptional: true }
   steps:
     - Heat the milk in a small pan until wisps of steam rise, then take it off the burner.
@@ -174,10 +174,10 @@
   ingredients:
     - { name: espresso, amount: 60, unit: ml }
     - { name: molasses, amount: 2, unit: tsp }
-    - { name: ground ginger, amount: 0.5, unit: tsp }
+    - { name: ground ginger, amount: 0.25, unit: tsp }
     - { name: milk, amount: 220, unit: ml }
     - { name: brown sugar, amount: 1, unit: tsp }
-    - { name: ground cinnamon, amount: 0.25, unit: tsp }
+    - { name: ground cinnamon, amount: 0.125, unit: tsp }
     - { name: whipped cream, amount: 25, unit: g, note: To top, isOptional: true }
     - { name: nutmeg, unit: to_taste, note: For dusting, isOptional: true }
     - { name: speculoos cookie, amount: 1, unit: piece, note: To garnish, isOptional: true }
@@ -253,7 +253,6 @@
 
 - id: maple-oat-latte
   name: Maple Oat Latte
-  aliases: [Oat Milk Latte]
   sourceId: original
   tags: [Latte, Plant-based, Hot, Fall, Breakfast]
   glass: Mug
@@ -263,7 +262,7 @@
     - { name: espresso, amount: 60, unit: ml }
     - { name: oat milk, amount: 220, unit: ml, note: Barista style }
     - { name: maple syrup, amount: 2, unit: tsp, note: Dark }
-    - { name: salt, unit: to_taste }
+    - { name: salt, unit: to_taste, isOptional: true }
   steps:
     - Stir the maple syrup and a tiny pinch of salt into the espresso in a mug.
     - Shake the carton well, then steam the oat milk with a little more air than dairy needs, stopping at 57°C (135°F).
@@ -288,7 +287,7 @@
     - { name: pistachios, amount: 25, unit: g, note: 'Shelled, unsalted' }
     - { name: milk, amount: 240, unit: ml, note: Cold }
     - { name: sugar, amount: 2, unit: tsp }
-    - { name: salt, unit: to_taste }
+    - { name: salt, unit: to_taste, isOptional: true }
   steps:
     - Chop a few of the pistachios for the top. Blend the rest with the milk, sugar and a pinch of salt for 1 minute, until pale green.
     - Pass through a fine sieve into a pan and heat to 65°C (150°F), whisking all the while so that it foams and does not catch.

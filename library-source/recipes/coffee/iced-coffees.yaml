@@ -296,7 +296,7 @@
   prepMinutes: 3
   ingredients:
     - { name: instant coffee, amount: 2, unit: tsp, note: Spray-dried }
-    - { name: sugar, amount: 2, unit: tsp }
+    - { name: sugar, amount: 2, unit: tsp, isOptional: true }
     - { name: water, amount: 180, unit: ml, note: Cold }
     - { name: evaporated milk, amount: 30, unit: ml, isOptional: true }
     - { name: ice, unit: to_taste }
@@ -463,12 +463,12 @@
   sourceId: traditional
   tags: [Iced, Brewed, Regional, Make ahead, Creamy]
   glass: Jar
-  servings: 5
+  servings: 4
   prepMinutes: 600
   ingredients:
     - { name: dark roast ground coffee, amount: 120, unit: g, note: Coarse grind }
     - { name: roasted chicory, amount: 15, unit: g }
-    - { name: whole milk, amount: 600, unit: ml, note: Cold }
+    - { name: whole milk, amount: 520, unit: ml, note: Cold }
     - { name: water, amount: 720, unit: ml }
     - { name: simple syrup, amount: 60, unit: ml }
     - { name: ice, unit: to_taste }
@@ -515,7 +515,7 @@
 
 - id: java-chip-frappe
   name: Java Chip Frappé
-  aliases: [Mocha Frappuccino]
+  aliases: [Java Chip Frappuccino]
   sourceId: traditional
   tags: [Frozen, Iced, Chocolate, Dessert]
   glass: Milkshake glass
@@ -549,7 +549,7 @@
   tags: [Iced, Dessert, Regional, Creamy, Summer]
   glass: Milkshake glass
   servings: 1
-  prepMinutes: 65
+  prepMinutes: 125
   ingredients:
     - { name: coffee, amount: 200, unit: ml, note: Strong }
     - { name: vanilla ice cream, amount: 120, unit: g }
@@ -557,7 +557,7 @@
     - { name: sugar, amount: 1, unit: tsp, isOptional: true }
     - { name: dark chocolate, unit: to_taste, note: 'Shaved, to garnish', isOptional: true }
   steps:
-    - Sweeten the coffee lightly with the sugar, cover it and refrigerate for 1 hour.
+    - Sweeten the coffee lightly with the sugar, cover it and refrigerate for 2 hours, until fully cold.
     - Stack scoops of the ice cream in a tall sundae glass.
     - Pour the cold coffee down the side until the ice cream begins to lift.
     - Pipe the whipped cream over it and scatter with the chocolate shavings.

@@ -64,7 +64,7 @@
     - { name: nutmeg, unit: to_taste, note: For dusting, isOptional: true }
   steps:
     - Wet the rim of a tempered stemmed glass and coat it in the sugar. Add the rum and triple sec, then cap the bottles and move them well away.
-    - With sleeves and hair back and a pan lid at hand, light the rum with a long match.
+    - With sleeves and hair back and a pan lid at hand, light the rum with a long match. Flame only one glass at a time.
     - Hold the stem and turn the glass at a slight tilt for about 20 seconds, until the sugar bubbles and browns.
     - Set it down and smother the flame with the lid. Once it is out, add the coffee and the coffee liqueur.
     - Float the cream, grate nutmeg over it and let the rim cool for 2 minutes, since hot sugar burns lips.
@@ -90,7 +90,7 @@
     - { name: tequila, amount: 30, unit: ml, note: Reposado if possible }
     - { name: coffee liqueur, amount: 22.5, unit: ml }
     - { name: cinnamon stick, amount: 1, unit: piece }
-    - { name: whipped cream, amount: 25, unit: g }
+    - { name: whipped cream, amount: 25, unit: g, note: To top, isOptional: true }
     - { name: ground cinnamon, unit: to_taste, note: For dusting, isOptional: true }
   steps:
     - Pour the coffee over the cinnamon stick in a warmed mug, cover and leave for 3 minutes.
@@ -144,10 +144,10 @@
     - { name: coffee, amount: 150, unit: ml, note: 'Hot, strong' }
     - { name: dark rum, amount: 40, unit: ml }
     - { name: heavy cream, amount: 50, unit: ml, note: Cold }
-    - { name: sugar cube, amount: 2, unit: piece }
+    - { name: sugar, amount: 2, unit: tsp }
   steps:
     - Whip the cream until stiff.
-    - Dissolve the sugar cubes in the coffee in a tall, warm cup, then add the rum.
+    - Dissolve the sugar in the coffee in a tall, warm cup, then add the rum.
     - Spread the cream right to the edges, sealing the surface so that no smell of rum escapes.
   servingTip: Sip it through the cream; by North Frisian custom, whoever stirs buys the next round.
   info: The story goes that guests at a christening on Nordstrand hid their rum from a strict pastor under cream. When he was handed the wrong cup, he called them all Pharisees.
@@ -212,7 +212,7 @@
     - Stir with a long metal ladle for 30 seconds, until the peel singes, then cover to put out the flames.
     - Pour in the coffee and ladle into small cups.
   servingTip: Dim the lights before you strike the match, and serve it with bread pudding.
-  info: Antoine's in New Orleans has ended dinners with this since the late 1800s. The fire toasts the peel and spices but leaves most of the alcohol. Never pour from a bottle toward a flame or a hot pan.
+  info: Antoine's in New Orleans has ended dinners with this since the late 1800s. The fire toasts the peel and spices but leaves most of the alcohol. Flame no more than six servings at once, and never pour from a bottle toward a flame or a hot pan.
   illustrationSpec:
     colors: ['#73381A', '#38170A']
     texture: clear
@@ -264,7 +264,7 @@
     - { name: sweetened condensed milk, amount: 30, unit: ml }
     - { name: Licor 43, amount: 7.5, unit: ml }
     - { name: lemon peel, amount: 1, unit: piece, note: Small strip }
-    - { name: coffee beans, amount: 2, unit: piece }
+    - { name: coffee beans, amount: 2, unit: piece, isOptional: true }
     - { name: ground cinnamon, unit: to_taste, note: For dusting }
   steps:
     - Put the brandy, Licor 43, lemon peel and coffee beans in a small pitcher and warm it in a bowl of hot tap water for 2 minutes.
@@ -294,7 +294,7 @@
     - { name: coffee, amount: 150, unit: ml, note: Hot }
     - { name: brandy, amount: 40, unit: ml, note: German if possible }
     - { name: whipped cream, amount: 35, unit: g }
-    - { name: sugar cube, amount: 3, unit: piece }
+    - { name: sugar cube, amount: 12, unit: g }
     - { name: vanilla extract, amount: 0.25, unit: tsp }
     - { name: dark chocolate, amount: 5, unit: g, note: Grated }
   steps:

@@ -15,7 +15,7 @@
     - { name: ice, unit: to_taste }
   steps:
     - Steep the black tea in the hot water for 8 minutes, strain it and leave it to cool.
-    - Stir the tapioca pearls into a large pan of boiling water and cook until chewy right through, about 20 minutes or as the packet directs.
+    - Stir the tapioca pearls into a large pan of boiling water and cook until chewy right through, about 20 minutes or as the package directs.
     - Drain them, toss with the brown sugar while hot and leave for 10 minutes in the syrup that forms.
     - Spoon the pearls into glasses and pour their syrup into a shaker.
     - Add the tea, milk and ice, shake for 10 seconds, in batches if need be, and pour over the pearls.
@@ -43,7 +43,7 @@
     - { name: water, amount: 60, unit: ml, note: Plus more for the pearls }
     - { name: ice, unit: to_taste }
   steps:
-    - Boil the tapioca pearls in plenty of water until almost tender, a little short of the time on the packet, and drain.
+    - Boil the tapioca pearls in plenty of water until almost tender, a little short of the time on the package, and drain.
     - Return them to the pan with the dark brown sugar and the measured water. Simmer for 6 minutes, stirring, until the syrup drags behind the spoon.
     - Cool for 5 minutes, divide among glasses and roll each glass on its side to stripe the walls.
     - Add ice and pour the milk down the center, so that the stripes survive.
@@ -64,7 +64,7 @@
   tags: [Bubble tea, Milk tea, Iced, Nutty, Creamy]
   glass: Pint
   servings: 2
-  prepMinutes: 45
+  prepMinutes: 55
   ingredients:
     - { name: taro, amount: 180, unit: g }
     - { name: jasmine tea, amount: 1, unit: tbsp }
@@ -75,12 +75,12 @@
     - { name: ice, unit: to_taste }
     - { name: ube halaya, amount: 1, unit: tbsp, note: For color, isOptional: true }
   steps:
-    - Wearing gloves, peel and cube the taro. Boil it for 20 minutes, until it crumbles under a fork, then drain and let it cool.
-    - In another pan, cook the tapioca pearls for the time on their packet and rinse them.
+    - Wearing gloves, peel and cube the taro. Boil it for 20 minutes, until it crumbles under a fork, then drain and cool for 20 minutes.
+    - In another pan, cook the tapioca pearls for the time on their package and rinse them.
     - Infuse the jasmine tea in the hot water at 80°C (175°F) for 4 minutes, then strain and cool.
     - Blend the taro, tea, milk, condensed milk and ube halaya for 1 minute, until velvety.
     - Put the pearls and some ice in each glass and pour the taro milk over them.
-  servingTip: Count it as a snack and not a drink with one, and leave out the pearls for small children, who can choke on them.
+  servingTip: It is filling enough to be the afternoon snack. Leave out the pearls for small children, who can choke on them.
   info: Real taro tastes of vanilla and chestnut and is only faintly lilac; the bright purple in shops comes from powder. Cook it completely, because raw taro irritates the skin, mouth and throat.
   illustrationSpec:
     colors: ['#DCCBE8', '#B9A0D2']
@@ -96,7 +96,7 @@
   tags: [Bubble tea, Milk tea, Iced, Floral]
   glass: Can glass
   servings: 1
-  prepMinutes: 25
+  prepMinutes: 30
   ingredients:
     - { name: jasmine tea, amount: 7, unit: g }
     - { name: milk, amount: 80, unit: ml, note: Cold }
@@ -105,7 +105,7 @@
     - { name: hot water, amount: 200, unit: ml, note: Plus more for the pearls }
     - { name: ice, unit: to_taste }
   steps:
-    - Brew the jasmine tea in the hot water at 75°C (165°F) for 6 minutes. Strain, stir in most of the honey and let it go cold.
+    - Brew the jasmine tea in the hot water at 75°C (165°F) for 6 minutes. Strain, stir in most of the honey and cool for 20 minutes.
     - Boil the tapioca pearls for 5 minutes, drain, and coat them in the remaining honey in your glass.
     - Shake the tea and milk with ice until the shaker frosts.
     - Pour it over the pearls, ice and all.
@@ -120,7 +120,6 @@
 
 - id: roasted-oolong-milk-tea
   name: Roasted Oolong Milk Tea
-  aliases: [Grass Jelly Milk Tea]
   sourceId: traditional
   tags: [Bubble tea, Milk tea, Iced, Nutty]
   glass: Pint
@@ -181,7 +180,7 @@
   tags: [Bubble tea, Milk tea, Iced, Fruity, Summer]
   glass: Pint
   servings: 1
-  prepMinutes: 22
+  prepMinutes: 28
   ingredients:
     - { name: honeydew, amount: 160, unit: g, note: 'Very ripe, cubed and chilled' }
     - { name: green tea, amount: 2, unit: tsp }
@@ -190,11 +189,12 @@
     - { name: simple syrup, amount: 20, unit: ml }
     - { name: hot water, amount: 100, unit: ml, note: Plus more for the pearls }
     - { name: ice, unit: to_taste }
+    - { name: honeydew, amount: 1, unit: slice, note: To garnish, isOptional: true }
   steps:
-    - Steep the green tea in the hot water at 80°C (175°F) for 3 minutes, then strain and refrigerate.
+    - Steep the green tea in the hot water at 80°C (175°F) for 3 minutes, then strain and refrigerate for 20 minutes.
     - Simmer the tapioca pearls for 5 minutes, scoop them into a glass and cover with the simple syrup.
     - Purée the honeydew with the cooled tea for 30 seconds, then pulse in the half-and-half.
-    - Put ice on top of the pearls, pour in the melon milk and stir.
+    - Put ice on top of the pearls, pour in the melon milk and stir. Notch the honeydew slice onto the rim.
   servingTip: Drink it promptly, since fresh melon turns dairy bitter if the two stand together.
   info: Melon is mostly water, so half-and-half gives the creaminess that milk would lose. A ripe honeydew has a waxy, butter-colored rind. Serve it to young children without the pearls, which they can inhale through the straw.
   illustrationSpec:
@@ -224,7 +224,7 @@
     - Strain out any shreds of gourd, add the remaining water and chill for 2 hours.
     - Pour over ice and give each glass a lime wedge to squeeze.
   servingTip: Mix it half and half with cold oolong for something less sweet, or add milk as shops in the Philippines do.
-  info: This old Taiwanese cooler is on every bubble tea menu, yet it has no tea and does not taste of melon. The mild gourd is cooked down with sugar until the flavor is all caramel and cookie.
+  info: This old Taiwanese cooler is a bubble tea shop standard, yet it has no tea and does not taste of melon. The mild gourd is cooked down with sugar until the flavor is all caramel and cookie.
   illustrationSpec:
     colors: ['#D89A44', '#A05C1E']
     texture: clear
@@ -282,18 +282,17 @@
     - { name: hot water, amount: 200, unit: ml, note: Plus more for the pearls }
     - { name: ice, unit: to_taste }
   steps:
-    - Give the green tea 3 minutes in the hot water at 80°C (175°F), then strain it into a shaker to cool.
+    - Give the green tea 3 minutes in the hot water at 80°C (175°F), then strain it into an open shaker and cool for 15 minutes.
     - Cook the tapioca pearls at a steady boil for 5 minutes, rinse them and put them in a glass with the coconut jelly.
     - Add the passion fruit, simple syrup and plenty of ice to the tea and shake for 15 seconds, to free the juice from the seeds.
     - Pour it all into the glass without straining.
   servingTip: Its sharpness is just right after fried night-market food.
-  info: Taiwanese shops call the pairing of pearls and jelly QQ, their word for bouncy, and the seeds add a crunch. With so much coming up the straw, it is a choking risk for small children.
+  info: Pearls and jelly both have the bouncy chew that is called QQ in Taiwan, and the seeds add a crunch. With so much coming up the straw, it is a choking risk for small children.
   illustrationSpec:
     colors: ['#FAD04E', '#F0A020']
     texture: cloudy
     ice: cubed
-    garnishes: [passion-fruit]
-    inclusions: [tapioca, jelly, seeds]
+    inclusions: [tapioca, seeds]
     effects: [straw]
 
 - id: mango-green-tea
@@ -303,7 +302,7 @@
   tags: [Bubble tea, Iced, Tropical, Fruity]
   glass: Pint
   servings: 1
-  prepMinutes: 20
+  prepMinutes: 28
   ingredients:
     - { name: mango, amount: 110, unit: g, note: 'Ripe flesh, fresh or thawed' }
     - { name: green tea, amount: 1, unit: tbsp }
@@ -312,11 +311,12 @@
     - { name: lime juice, amount: 7.5, unit: ml }
     - { name: hot water, amount: 190, unit: ml }
     - { name: ice, unit: to_taste }
+    - { name: mango, amount: 1, unit: slice, note: To garnish, isOptional: true }
   steps:
-    - Make the green tea with the hot water at 80°C (175°F), strain it after 3 minutes and let it cool to room temperature.
+    - Make the green tea with the hot water at 80°C (175°F), strain it after 3 minutes and refrigerate for 20 minutes.
     - Blend the mango with the simple syrup, lime juice and a splash of the tea, and sieve it if it is stringy.
     - Shake the purée with the remaining tea and ice until frothy.
-    - Spoon the popping boba into a glass and pour the tea on top.
+    - Spoon the popping boba into a glass, pour the tea and ice on top and add the mango slice.
   servingTip: Add the boba at the last moment, as they leak their juice when left to soak.
   info: Popping boba are thin-skinned beads of syrup that come ready to use, so there is no pan to watch. Small yellow Ataulfo mangoes make the smoothest purée. Like pearls, the beads are not for toddlers.
   illustrationSpec:
@@ -324,7 +324,6 @@
     texture: cloudy
     ice: cubed
     garnishes: [mango]
-    inclusions: [tapioca]
     effects: [straw]
 
 - id: thai-iced-tea
@@ -374,7 +373,7 @@
   steps:
     - Cook the strawberries with the sugar for 6 minutes, crushing them, until loosely jammy.
     - Steep the jasmine tea in the hot water at 80°C (175°F) for 4 minutes and strain. Chill the tea and the berries for 20 minutes.
-    - Toward the end, boil the tapioca pearls as their packet says, then drain and fold them into the berries.
+    - Toward the end, boil the tapioca pearls as their package says, then drain and fold them into the berries.
     - Divide among jars, smearing some fruit up the sides, and add ice.
     - Mix the milk with the tea, pour it in and garnish with a strawberry.
   servingTip: Stir until it turns pink, and leave the pearls out of a small child's glass, since they can cause choking.
@@ -409,10 +408,10 @@
   servingTip: Stab the pudding a few times with a wide straw, so that it comes up in silky pieces.
   info: In Taiwan this is often made with the wobbly flan sold in every convenience store. Its caramel seeps into the tea, which is why so little sugar is added.
   illustrationSpec:
-    colors: ['#D9B080', '#C7955E', '#F5D36A']
+    colors: ['#D2A36E', '#D2A36E', '#F5D36A']
+    isLayered: true
     texture: creamy
     ice: cubed
-    inclusions: [jelly]
     effects: [straw]
 
 - id: yakult-green-tea

@@ -22,12 +22,11 @@
     - Add the black tea and simmer for 2 minutes, then pour in the milk and sugar.
     - Let it foam up to the rim, lift the pan until it subsides, and repeat twice. Do not look away, as it boils over in an instant.
     - Strain into glasses from a height.
-  servingTip: Have samosas with it, or a stack of plain sweet biscuits to dunk.
-  info: Every Indian household has its own masala, so treat this one as a starting point. Cheap, pellet-shaped CTC tea is better than fine whole leaves, which cannot make themselves heard over the milk and spice.
+  servingTip: Have samosas with it, or a stack of plain tea cookies to dunk.
+  info: The masala changes from one Indian kitchen to the next, so treat this one as a starting point. Cheap, pellet-shaped CTC tea is better than fine whole leaves, which cannot make themselves heard over the milk and spice.
   illustrationSpec:
     colors: ['#D5A068', '#B87A3E']
     texture: creamy
-    garnishes: [cinnamon-stick]
     effects: [steam]
 
 - id: adrak-chai
@@ -54,7 +53,6 @@
   illustrationSpec:
     colors: ['#D29A5C', '#B47234']
     texture: creamy
-    garnishes: [ginger]
     effects: [steam]
 
 - id: karak-chai
@@ -69,7 +67,7 @@
     - { name: black tea, amount: 2.5, unit: tbsp }
     - { name: evaporated milk, amount: 170, unit: ml }
     - { name: cardamom pods, amount: 6, unit: piece, note: Crushed }
-    - { name: saffron, unit: to_taste }
+    - { name: saffron, unit: to_taste, isOptional: true }
     - { name: sugar, amount: 3, unit: tbsp }
     - { name: water, amount: 560, unit: ml }
   steps:
@@ -121,9 +119,9 @@
   ingredients:
     - { name: green tea, amount: 3, unit: tbsp, note: Kashmiri or gunpowder }
     - { name: whole milk, amount: 480, unit: ml }
-    - { name: cardamom pods, amount: 4, unit: piece, note: Crushed }
-    - { name: baking soda, amount: 0.25, unit: tsp }
     - { name: salt, amount: 0.5, unit: tsp }
+    - { name: baking soda, amount: 0.25, unit: tsp }
+    - { name: cardamom pods, amount: 4, unit: piece, note: Crushed }
     - { name: water, amount: 600, unit: ml }
     - { name: cold water, amount: 240, unit: ml, note: Straight from the refrigerator }
     - { name: pistachios, amount: 1, unit: tbsp, note: 'Crushed, to garnish', isOptional: true }
@@ -221,7 +219,6 @@
   illustrationSpec:
     colors: ['#CE9C68', '#AE7540']
     texture: creamy
-    garnishes: [cinnamon-stick]
     effects: [steam]
 
 - id: adeni-tea
@@ -271,7 +268,7 @@
     - Strain through a cloth into a large pitcher with a handle and mix in the condensed milk.
     - Over the sink, pour it into another pitcher, drawing the two apart to stretch the stream. Start low, because it can scald.
     - Pull it five or six times, until thick with bubbles, and make the last pour into the mugs.
-  servingTip: Roti canai with a dish of dhal is its partner at any hour.
+  servingTip: Roti canai with a dish of dal is its partner at any hour.
   info: Tarik is Malay for pull, and the cooks at Malaysia's Indian Muslim mamak stalls do it at full arm's length. It is more than a show, since it froths the tea and cools it to drinking temperature.
   illustrationSpec:
     colors: ['#DA9D5C', '#BE7634']
@@ -292,7 +289,7 @@
     - { name: Ceylon tea, amount: 24, unit: g, note: A mix of broken leaf and dust }
     - { name: evaporated milk, amount: 180, unit: ml, note: Full-fat }
     - { name: water, amount: 660, unit: ml }
-    - { name: sugar, amount: 2, unit: tbsp }
+    - { name: sugar, amount: 2, unit: tbsp, isOptional: true }
   steps:
     - Boil the water, add the Ceylon tea and simmer for 3 minutes.
     - Pour through a cloth tea sock into another pot, then pour the tea back through the leaves three more times.
@@ -318,7 +315,7 @@
     - { name: sweetened condensed milk, amount: 45, unit: ml }
     - { name: evaporated milk, amount: 75, unit: ml }
     - { name: water, amount: 520, unit: ml }
-    - { name: salt, unit: to_taste }
+    - { name: salt, unit: to_taste, isOptional: true }
   steps:
     - Simmer the black tea in the water with a pinch of salt, partly covered, for 15 minutes.
     - Divide the condensed milk and evaporated milk among small cups.
@@ -350,7 +347,7 @@
     - Strain into a deep pot and add the butter, milk and salt.
     - Churn with an immersion blender, kept well under the surface, for 1 minute, until no beads of fat remain. Do not shake it hot in a sealed jar.
     - Reheat until steaming and pour into bowls.
-  servingTip: Top up your guest's bowl after every few sips, and stir the last of it into roasted barley flour to make tsampa.
+  servingTip: Top up your guest's bowl after every few sips, and knead the last of it with tsampa, roasted barley flour, into a dough to eat.
   info: Expect a light, salty soup and you will like it far better than if you expect tea. On the Tibetan plateau it is made with yak butter in a tall wooden churn and drunk all day.
   illustrationSpec:
     colors: ['#DDBB94', '#BE9268']
@@ -373,7 +370,7 @@
   steps:
     - Boil the green tea and salt in the water in a wide pan for 3 minutes.
     - Add the milk. As it heats, lift a ladleful high and let it splash back, thirty times or more.
-    - When it is frothy and just coming back to the boil, strain it into a kettle and pour into bowls.
+    - When it is frothy and just coming back to a boil, strain it into a kettle and pour into bowls.
   servingTip: Drink it with buuz, steamed mutton dumplings, or drop a few right into the bowl.
   info: A bowl of this is the first thing handed to anyone who steps into a Mongolian ger. It is pale and gently salty, more milk than tea, and some families enrich it with millet fried in butter.
   illustrationSpec:
@@ -399,7 +396,7 @@
     - Put a lump of rock sugar in each small cup and strain the tea over it, listening for the crackle.
     - Lay a spoonful of cream around the inside edge, moving counterclockwise.
     - Watch it sink and bloom back up as a little cloud. Do not stir.
-  servingTip: Three cups each is the custom, and a spoon left standing in the cup tells the host you have had enough.
+  servingTip: Allow three of these small servings a person, as is the custom; a spoon left in the cup tells the host you have had enough.
   info: In this corner of northwest Germany, tea is drunk in layers of cool cream, bitter tea and finally sugar. The cream goes in against the clock, people say, to make time stand still.
   illustrationSpec:
     colors: ['#EBD0AA', '#B8642A', '#8A3A14']
@@ -424,7 +421,7 @@
     - Mix the milk powder and sugar in a dry pitcher, which keeps the powder from clumping.
     - Strain in a splash of the tea and beat it to a smooth cream, then strain in the remainder.
     - Pour between the pitcher and a cup a couple of times to froth it, and serve.
-  servingTip: Take it first thing in the morning with a ginger biscuit.
+  servingTip: Take it first thing in the morning with a gingersnap.
   info: Kiri is Sinhala for milk, which in most Sri Lankan kitchens comes powdered. That is no hardship, since powder adds creaminess without cooling or diluting the tea.
   illustrationSpec:
     colors: ['#DEAE78', '#C58A4E']

@@ -15,7 +15,7 @@
     - Put a saucer over the cup and steep for 5 minutes. Much longer and a bitter note creeps in.
     - Strain through a fine mesh to catch the loose petals, then add the honey.
   servingTip: Make it the last thing you do in the kitchen at night, and carry it to bed.
-  info: The name comes from the Greek for ground apple, and good flowers do smell of apples and hay. Chamomile is related to ragweed, so people with that allergy sometimes react to it.
+  info: The name comes from the Greek for earth apple, and good flowers do smell of apples and hay. Chamomile is related to ragweed, so people with that allergy sometimes react to it.
   illustrationSpec:
     colors: ['#F8E58E', '#EBC64E']
     texture: clear
@@ -63,7 +63,7 @@
     - Scrub the ginger and slice it into thin coins. There is no need to peel it.
     - Start it in the water from cold, bring to a boil and simmer for 12 minutes, partly covered.
     - Taste a spoonful, and carry on simmering if you want more burn.
-    - Strain into mugs, stir in the honey and add a lemon slice to each.
+    - Strain into mugs, stir in the honey and add a lemon slice and a coin of the ginger to each.
   servingTip: Make a double batch and keep half in the refrigerator, where it reheats well for three days.
   info: Simmering gets far more out of ginger than steeping does. Old, fibrous roots with tough skin are the hottest, while young pink-tipped ones make a milder, more lemony cup.
   illustrationSpec:
@@ -128,7 +128,7 @@
   tags: [Herbal, Citrus, Hot]
   glass: Glass mug
   servings: 2
-  prepMinutes: 18
+  prepMinutes: 22
   ingredients:
     - { name: lemongrass, amount: 70, unit: g }
     - { name: water, amount: 600, unit: ml }
@@ -200,7 +200,7 @@
   tags: [Herbal, Fruity, Hot, Fall]
   glass: Glass mug
   servings: 2
-  prepMinutes: 25
+  prepMinutes: 30
   ingredients:
     - { name: dried rose hips, amount: 22, unit: g }
     - { name: honey, amount: 1, unit: tbsp }
@@ -234,7 +234,7 @@
     - Put them in a small pot with the orange peel and add the water, boiling.
     - Cover for 8 minutes and strain. It will be very pale but full of flavor.
   servingTip: It freshens the mouth after a garlicky dinner.
-  info: Fennel makes a soft, naturally sweet tea with a light licorice taste, and the greenest seeds are the sweetest. European regulators advise against giving it to children under four.
+  info: Fennel makes a soft, naturally sweet tea with a light licorice taste, and the greenest seeds are the sweetest. European regulators advise against it for children under four and during pregnancy or breastfeeding.
   illustrationSpec:
     colors: ['#F3EDB4', '#E0D47E']
     texture: clear
@@ -251,7 +251,7 @@
   prepMinutes: 9
   ingredients:
     - { name: dried chrysanthemum, amount: 5, unit: g }
-    - { name: rock sugar, amount: 12, unit: g, note: Small pieces }
+    - { name: rock sugar, amount: 12, unit: g, note: Small pieces, isOptional: true }
     - { name: water, amount: 560, unit: ml }
     - { name: goji berries, amount: 2, unit: tsp, isOptional: true }
   steps:
@@ -313,7 +313,6 @@
   illustrationSpec:
     colors: ['#DCC468', '#B69838']
     texture: clear
-    garnishes: [ginger]
     effects: [steam]
 
 - id: lavender-lemon-balm-tea
@@ -328,11 +327,12 @@
     - { name: dried lavender, amount: 0.5, unit: tsp }
     - { name: water, amount: 480, unit: ml }
     - { name: honey, amount: 2, unit: tsp, isOptional: true }
+    - { name: lavender, amount: 2, unit: piece, note: 'Sprigs, to garnish', isOptional: true }
   steps:
     - Tear the lemon balm into a teapot, tender stems included, and add the water at 90°C (195°F).
     - Steep for 5 minutes on its own.
     - Sprinkle in the lavender and allow just 2 minutes more, since it works much faster.
-    - Strain the whole pot at once and stir in the honey.
+    - Strain the whole pot at once, stir in the honey and rest a lavender sprig on each cup.
   servingTip: Pick the leaves on a summer evening and drink it outside as the light goes.
   info: Lemon balm is mild and green, and a little lavender gives it a backbone. It loses most of its scent when dried, so this is a tea for anyone whose garden it has overrun.
   illustrationSpec:
@@ -395,7 +395,7 @@
   servings: 4
   prepMinutes: 30
   ingredients:
-    - { name: cinnamon stick, amount: 4, unit: piece, note: Mexican or Ceylon }
+    - { name: cinnamon stick, amount: 15, unit: g, note: Mexican or Ceylon }
     - { name: water, amount: 1100, unit: ml }
     - { name: sugar, amount: 2, unit: tbsp, isOptional: true }
   steps:
@@ -404,7 +404,7 @@
     - Cover and leave for 10 minutes, during which it darkens from amber to red.
     - Ladle into mugs and taste before adding the sugar, as the bark is sweet in itself.
   servingTip: Add a splash of milk and serve it with pan dulce in the evening.
-  info: In Mexican homes a pot of this sits on the back of the stove all winter. Use soft, papery canela, because hard cassia sticks are harsher and much higher in coumarin, which is best not drunk daily.
+  info: Many Mexican families brew a pot of this on cold nights. Use soft, papery canela, because hard cassia sticks are harsher and much higher in coumarin, which can harm the liver in large daily amounts.
   illustrationSpec:
     colors: ['#CC6532', '#93341A']
     texture: clear
@@ -420,7 +420,7 @@
   servings: 4
   prepMinutes: 15
   ingredients:
-    - { name: dried lime, amount: 3, unit: piece }
+    - { name: dried lime, amount: 15, unit: g, note: Whole }
     - { name: sugar, amount: 3, unit: tbsp }
     - { name: water, amount: 680, unit: ml }
   steps:
@@ -429,7 +429,7 @@
     - Simmer the shells and their black pulp in the water for 8 minutes.
     - Strain right away and add the sugar until the sourness is pleasant.
   servingTip: Pour it into small glasses after a heavy dish of lamb and rice.
-  info: Iraqis also call it simply hamidh, meaning sour. Drying in the sun gives the limes a musky, almost fermented depth, and tan ones make a gentler tea than black.
+  info: Iraqis also call it simply hamidh, meaning sour. Drying in the sun gives the limes a musky, almost fermented depth, and tan ones make a gentler tea than black. Without a scale, allow a small one for each glass.
   illustrationSpec:
     colors: ['#D9A444', '#A66A20']
     texture: clear
@@ -464,7 +464,7 @@
   tags: [Herbal, Fruity, Hot, Regional, Winter]
   glass: Tea bowl
   servings: 4
-  prepMinutes: 85
+  prepMinutes: 100
   ingredients:
     - { name: jujubes, amount: 160, unit: g }
     - { name: ginger, amount: 15, unit: g, note: Sliced }
@@ -492,7 +492,7 @@
   tags: [Herbal, Fruity, Hot, Fall, Kid-friendly]
   glass: Tea glass
   servings: 5
-  prepMinutes: 25
+  prepMinutes: 30
   ingredients:
     - { name: dried apples, amount: 80, unit: g, note: Chopped }
     - { name: cinnamon stick, amount: 1, unit: piece }
@@ -500,30 +500,31 @@
     - { name: cloves, amount: 2, unit: piece }
     - { name: lemon juice, amount: 15, unit: ml }
     - { name: water, amount: 950, unit: ml }
+    - { name: apple, amount: 5, unit: slice, note: 'Fresh, to garnish', isOptional: true }
   steps:
     - Simmer the dried apples, cinnamon and cloves in the water for 18 minutes, with the lid ajar, until the fruit is swollen and soft.
     - Strain, leaning on the apples with a ladle to get back what they have soaked up.
-    - Stir in the sugar and lemon juice and pour into tulip glasses.
-  servingTip: Hand it to children while the adults have black tea, with roasted chickpeas to nibble.
+    - Stir in the sugar and lemon juice and pour into tulip glasses, each with a fresh apple slice.
+  servingTip: Hand it to children while the adults have black tea, with a slice of plain cake.
   info: The apple tea that Istanbul's shopkeepers press on visitors is usually a sweet-sour instant powder. Dried fruit makes a rounder, more truly apple cup, and the lemon supplies the tang that travelers remember.
   illustrationSpec:
     colors: ['#F3C566', '#DE9634']
     texture: clear
-    garnishes: [apple, cinnamon-stick]
+    garnishes: [apple]
     effects: [steam]
 
 - id: honey-citrus-mint-tea
   name: Honey Citrus Mint Tea
   aliases: [Medicine Ball]
   sourceId: traditional
-  tags: [Citrus, Herbal, Hot, Winter]
+  tags: [Citrus, Sweet, Hot, Winter]
   glass: Glass mug
   servings: 1
   prepMinutes: 8
   ingredients:
     - { name: lemonade, amount: 120, unit: ml, note: Still }
     - { name: green tea, amount: 1, unit: tsp }
-    - { name: mint, amount: 2, unit: piece, note: Sprigs }
+    - { name: mint, amount: 3, unit: g, note: Sprigs }
     - { name: peach nectar, amount: 30, unit: ml }
     - { name: honey, amount: 2, unit: tsp }
     - { name: hot water, amount: 180, unit: ml }
@@ -580,7 +581,7 @@
     - Add the water at 85°C (185°F); at a boil it bleaches them and drives off the scent.
     - Cover for 5 minutes, then drink with the buds still floating.
   servingTip: A few pistachios or a piece of nougat is all the company it wants.
-  info: Rosebuds are brewed this way in both China and Iran. The tea should be pale gold with at most a blush, and one that turns bright pink at once has probably been dyed.
+  info: Rosebuds are brewed this way in both China and Iran. Expect a pale gold cup with more scent than taste. Buy buds sold for tea, since florists' roses and potpourri are treated with chemicals.
   illustrationSpec:
     colors: ['#F9E6C4', '#F0C6A4']
     texture: clear
@@ -622,11 +623,11 @@
   prepMinutes: 28
   ingredients:
     - { name: anise seeds, amount: 1, unit: tbsp }
-    - { name: cinnamon stick, amount: 3, unit: piece }
+    - { name: cinnamon stick, amount: 9, unit: g }
     - { name: walnuts, amount: 30, unit: g, note: Chopped }
     - { name: caraway seeds, amount: 1, unit: tsp }
     - { name: pine nuts, amount: 15, unit: g }
-    - { name: nutmeg, unit: to_taste }
+    - { name: nutmeg, unit: to_taste, isOptional: true }
     - { name: sugar, amount: 3, unit: tbsp }
     - { name: water, amount: 950, unit: ml }
   steps:

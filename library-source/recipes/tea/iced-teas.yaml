@@ -61,7 +61,7 @@
   tags: [Iced, Fruity, Summer, Make ahead]
   glass: Tumbler
   servings: 5
-  prepMinutes: 160
+  prepMinutes: 175
   ingredients:
     - { name: black tea, amount: 12, unit: g }
     - { name: peach, amount: 400, unit: g, note: 'Very ripe, sliced with the skin on' }
@@ -241,7 +241,7 @@
     - { name: hot water, amount: 230, unit: ml }
     - { name: ice, unit: to_taste }
   steps:
-    - Brew the jasmine tea in the hot water at 85°C (185°F) for 5 minutes, strain, add the sugar and let it cool.
+    - Brew the jasmine tea in the hot water at 85°C (185°F) for 5 minutes, strain, add the sugar and cool for 15 minutes.
     - Slice one calamansi thinly. Halve the others and squeeze them lightly through a strainer, as the seeds and a wrung peel are bitter.
     - Stir the juice into the tea.
     - Pour into a big glass of ice and drop in the slices.
@@ -264,10 +264,10 @@
   prepMinutes: 200
   ingredients:
     - { name: rooibos, amount: 16, unit: g }
-    - { name: apple juice, amount: 480, unit: ml }
+    - { name: apple juice, amount: 720, unit: ml }
     - { name: orange, amount: 6, unit: slice }
-    - { name: lemon juice, amount: 30, unit: ml }
-    - { name: hot water, amount: 960, unit: ml, note: Boiling }
+    - { name: lemon juice, amount: 15, unit: ml }
+    - { name: hot water, amount: 720, unit: ml, note: Boiling }
     - { name: ice, unit: to_taste }
     - { name: mint, amount: 3, unit: piece, note: 'Sprigs, to garnish', isOptional: true }
   steps:
@@ -290,7 +290,7 @@
   tags: [Iced, Nutty, Regional, Summer, Kid-friendly]
   glass: Tumbler
   servings: 6
-  prepMinutes: 165
+  prepMinutes: 175
   ingredients:
     - { name: roasted barley, amount: 50, unit: g }
     - { name: water, amount: 1500, unit: ml }
@@ -298,7 +298,7 @@
   steps:
     - Bring the water to a boil, add the roasted barley and simmer for 5 minutes.
     - Turn off the heat and steep for 20 minutes, then strain before the grains make it starchy.
-    - Stand the pot in a sink of cold water to cool it quickly, and refrigerate for 2 hours.
+    - Stand the pot in a sink of cold water for 15 minutes, then refrigerate for 2 hours.
     - Pour over ice, unsweetened.
   servingTip: Drink it like water through the hottest weeks, with a slice of cold watermelon.
   info: A pitcher of this toasty, caffeine-free brew sits in most Japanese refrigerators all summer, and Koreans also drink it hot. It spoils faster than leaf tea, so finish it in two days. Barley contains gluten.
@@ -310,7 +310,7 @@
 - id: terere
   name: Tereré
   sourceId: traditional
-  tags: [Iced, Regional, Herbal, Bitter, Summer]
+  tags: [Iced, Regional, Refreshing, Bitter, Summer]
   glass: Gourd
   servings: 2
   prepMinutes: 8
@@ -340,7 +340,7 @@
   tags: [Iced, Regional, Citrus, Summer]
   glass: Highball
   servings: 4
-  prepMinutes: 130
+  prepMinutes: 135
   ingredients:
     - { name: toasted yerba mate, amount: 20, unit: g }
     - { name: lime juice, amount: 60, unit: ml }
@@ -349,8 +349,8 @@
     - { name: ice, unit: to_taste }
     - { name: lime wedge, amount: 4, unit: piece, note: To garnish, isOptional: true }
   steps:
-    - Boil the water and take it off the heat before adding the toasted mate, which foams up.
-    - Steep for 5 minutes, filter, stir in the sugar and chill for 2 hours.
+    - Boil half the water and take it off the heat before adding the toasted mate, which foams up.
+    - Steep for 5 minutes, filter and stir in the sugar. Add the rest of the water, cold, and chill for 2 hours.
     - Add the lime juice just before serving.
     - Pour from a height into glasses of ice, for a bit of froth, and add a lime wedge to each.
   servingTip: The beach pairing is a bag of biscoito de polvilho, airy cassava starch rings.
@@ -364,7 +364,7 @@
 
 - id: three-layer-tea
   name: Three-Layer Tea
-  aliases: [Teh C Peng, Teh C Special]
+  aliases: [Teh C Peng Special, Teh C Special]
   sourceId: traditional
   tags: [Iced, Milk tea, Regional, Sweet]
   glass: Collins
@@ -394,7 +394,7 @@
   name: Butterfly Pea Tea
   aliases: [Nam Anchan, Blue Tea]
   sourceId: traditional
-  tags: [Iced, Herbal, Floral, Regional, Kid-friendly]
+  tags: [Iced, Herbal, Citrus, Regional, Kid-friendly]
   glass: Highball
   servings: 2
   prepMinutes: 35
@@ -426,7 +426,7 @@
   tags: [Iced, Citrus, Floral, Refreshing]
   glass: Can glass
   servings: 1
-  prepMinutes: 20
+  prepMinutes: 22
   ingredients:
     - { name: grapefruit, amount: 130, unit: g, note: 'Ruby flesh, plus a slice to garnish' }
     - { name: jasmine tea, amount: 2.5, unit: tsp }
@@ -434,7 +434,7 @@
     - { name: hot water, amount: 180, unit: ml }
     - { name: ice, unit: to_taste }
   steps:
-    - Infuse the jasmine tea in the hot water at 80°C (175°F) for 3 minutes, strain it over the honey and stir. Leave to cool.
+    - Infuse the jasmine tea in the hot water at 80°C (175°F) for 3 minutes, strain it over the honey and stir. Cool for 15 minutes.
     - Peel every bit of membrane off the grapefruit segments, since that is where the bitterness is.
     - Crush the flesh lightly in a shaker, add the tea and ice, and shake for 10 seconds.
     - Pour it out unstrained and add the grapefruit slice.
@@ -466,7 +466,7 @@
     - { name: orange peel, amount: 1, unit: piece, note: 'Twist, to garnish', isOptional: true }
   steps:
     - Steep the Earl Grey in the hot water for 3 minutes to make a small, dark concentrate.
-    - Strain, dissolve the sugar in it and put it in the freezer for 12 minutes.
+    - Strain into a metal cup, since hot glass can crack in the cold, stir in the sugar and put it in the freezer for 12 minutes.
     - Pour it into a wine glass of ice with the lemon juice.
     - Add the soda water in stages, as tea raises a head like beer, and twist the orange peel over the top.
   servingTip: Hand it to a guest who is skipping the spritz, with the same olives and salted almonds.
@@ -485,7 +485,7 @@
   tags: [Iced, Fruity, Floral, Tropical]
   glass: Collins
   servings: 1
-  prepMinutes: 20
+  prepMinutes: 26
   ingredients:
     - { name: lychees, amount: 80, unit: g, note: 'Canned, with their syrup' }
     - { name: black tea, amount: 2, unit: tsp }
@@ -494,7 +494,7 @@
     - { name: ice, unit: to_taste }
     - { name: mint, amount: 1, unit: piece, note: 'Sprig, to garnish', isOptional: true }
   steps:
-    - Let the black tea stand in the hot water for 3 minutes, then strain and leave until lukewarm.
+    - Let the black tea stand in the hot water for 3 minutes, then strain and cool for 20 minutes, until lukewarm.
     - Muddle half the lychees to a pulp in a tall glass with the lemon juice.
     - Add ice and the tea, then stir in syrup from the can by the spoonful until it is sweet enough.
     - Top with the whole lychees and the mint.

@@ -7,7 +7,7 @@
   servings: 1
   prepMinutes: 7
   ingredients:
-    - { name: black tea, amount: 1.5, unit: tsp, note: 'A breakfast blend, loose or bagged' }
+    - { name: black tea, amount: 2, unit: tsp, note: 'A breakfast blend, loose or bagged' }
     - { name: milk, amount: 30, unit: ml, note: Cold }
     - { name: water, amount: 270, unit: ml }
     - { name: sugar, amount: 1, unit: tsp, isOptional: true }
@@ -144,7 +144,7 @@
     - { name: gyokuro, amount: 8, unit: g }
     - { name: water, amount: 100, unit: ml, note: Soft or filtered }
   steps:
-    - Boil the water, then pass it from cup to cup until it has fallen to 50°C (120°F), no hotter than a very warm bath.
+    - Boil the water, then pass it from cup to cup until it has fallen to 50°C (120°F), when the cup feels only warm in your hand.
     - Spread the gyokuro in your smallest pot and pour the water around the edge until the leaves are just covered.
     - Wait 2 minutes without swirling.
     - Drain it drop by drop into tiny cups. There will be only a few sips each.
@@ -166,7 +166,7 @@
     - { name: genmaicha, amount: 4, unit: tsp }
     - { name: water, amount: 360, unit: ml }
   steps:
-    - Turn the packet over a few times to mix the rice back through the leaves, then measure the genmaicha into a pot.
+    - Turn the package over a few times to mix the rice back through the leaves, then measure the genmaicha into a pot.
     - Pour on the water at 90°C (195°F), hotter than for most green tea, to wake up the toasted grain.
     - Steep for just 45 seconds and pour off every drop.
   servingTip: Drink it with rice crackers, or pour it over leftover rice and salmon to make ochazuke.
@@ -215,7 +215,7 @@
     - Give loose leaves 2 minutes, or pearls about 4 minutes, until they have mostly unrolled.
     - Strain into small cups.
   servingTip: It is the classic pot for dim sum, where it cuts through fried dumplings and pork buns.
-  info: The leaves are heaped with fresh jasmine buds that open at night, and the spent flowers are then sifted out. A packet full of petals is therefore no sign of quality, and the finest grades often have none.
+  info: The leaves are heaped with fresh jasmine buds that open at night, and the spent flowers are then sifted out. A bag full of petals is therefore no sign of quality, and the finest grades often have none.
   illustrationSpec:
     colors: ['#F2E39C', '#DFC662']
     texture: clear
@@ -282,7 +282,7 @@
     - Pry the pu-erh from the edge of its cake in flakes, with the pick pointing away from your hand, and put it in a small pot.
     - Boil the water. Cover the leaves for 10 seconds and discard the liquid, which washes and loosens them.
     - Cover them again, steep for 20 seconds and strain when the tea is a clear garnet red.
-    - Continue with the rest of the water, back at the boil each time, letting the color tell you when to pour.
+    - Continue with the rest of the water, back at a boil each time, letting the color tell you when to pour.
   servingTip: Bring it out after roast duck or any other rich meal.
   info: Ripe pu-erh from Yunnan is fermented in damp heaps and tastes of earth, wood and dates, with hardly any astringency. It should smell like a forest floor; a fishy or moldy cake has been badly made or stored.
   illustrationSpec:
@@ -308,7 +308,7 @@
     - Remove the leaves and stir in the honey until it has left the spoon.
     - Add the lemon juice and watch the tea turn several shades lighter.
     - Slip in the lemon slice just before drinking.
-  servingTip: Fill a flask with it for a cold walk, but leave out the slice, whose pith turns bitter as it sits.
+  servingTip: Fill a thermos with it for a cold walk, but leave out the slice, whose pith turns bitter as it sits.
   info: Equal spoonfuls of honey and juice are a good balance to start from. Honey in any form, even in a hot drink, is unsafe for babies under a year old.
   illustrationSpec:
     colors: ['#F0B445', '#D4801F']
@@ -328,7 +328,7 @@
     - { name: hojicha, amount: 8, unit: g }
     - { name: water, amount: 380, unit: ml }
   steps:
-    - If the packet has been open a while, freshen the hojicha in a dry pan over low heat for 1 minute.
+    - If the package has been open a while, freshen the hojicha in a dry pan over low heat for 1 minute.
     - Tip it into a teapot and pour the water on all at once, fully boiling.
     - Steep for 30 seconds, then strain into thick cups that you can hold while they are hot.
   servingTip: In Japan it often ends the evening meal, and it is very good with a roasted sweet potato.

@@ -191,14 +191,14 @@
     - { name: milk, amount: 150, unit: ml }
     - { name: vanilla syrup, amount: 15, unit: ml }
     - { name: hot water, amount: 150, unit: ml, note: Just off the boil }
-    - { name: dried lavender, unit: to_taste, isOptional: true }
+    - { name: dried lavender, unit: to_taste, note: Plus a sprig to garnish, isOptional: true }
   steps:
     - Steep the Earl Grey and a small pinch of lavender in the hot water, covered, for 4 minutes.
     - Meanwhile, heat the milk to 65°C (150°F) and whip it into a deep, soft foam.
     - Strain the tea into a mug and stir in the vanilla syrup.
-    - Pour in the milk and spoon the fog of foam over the top.
+    - Pour in the milk, spoon the fog of foam over the top and lay the lavender sprig on it.
   servingTip: Save it for a wet afternoon, a book and a piece of shortbread.
-  info: It comes from Vancouver, not London. Bergamot and vanilla together taste a little like orange cream, but only if the tea is brewed at double strength with more leaves, since more time just makes it bitter.
+  info: It is usually traced to Vancouver, not London. Bergamot and vanilla together taste a little like orange cream, but only if the tea is brewed at double strength with more leaves, since more time just makes it bitter.
   illustrationSpec:
     colors: ['#E2C9A8', '#C7A078']
     texture: creamy
@@ -274,7 +274,7 @@
     - { name: cinnamon stick, amount: 1, unit: piece, note: To garnish, isOptional: true }
   steps:
     - Shake the chai concentrate to lift the settled spices, heat it until steaming and pour it into a mug with the vanilla.
-    - Bring the milk to 65°C (150°F) separately and froth it until it has nearly doubled.
+    - Bring the milk to 65°C (150°F) separately and froth it until it has risen by about a third.
     - Pour it into the chai, then add a dusting of cinnamon and the stick.
   servingTip: A slice of pumpkin bread or apple cake picks up the same spices.
   info: This is the Western café cousin of masala chai, sweeter and foamier, with cinnamon in front and the tea well behind. If a bottled concentrate tastes flat, a grind of black pepper revives it.
@@ -329,7 +329,7 @@
     - { name: hot water, amount: 30, unit: ml }
     - { name: ice, unit: to_taste }
   steps:
-    - Whisk the matcha into the hot water, then add the simple syrup, which makes it heavy enough to stay at the bottom.
+    - Whisk the matcha into the hot water at 80°C (175°F), then add the simple syrup, which makes it heavy enough to stay at the bottom.
     - Pour it into a tall glass and stack ice on top.
     - Run the milk slowly down the cubes.
     - Finish with the espresso, poured over a spoon so that it floats.
@@ -359,7 +359,7 @@
     - { name: butterfly pea flowers, amount: 4, unit: piece, note: For color, isOptional: true }
   steps:
     - Soak the butterfly pea flowers in a spoonful of the hot water for 5 minutes, then squeeze their ink into the cream.
-    - Whisk the matcha with the remaining water and stir it into the oat milk in a glass of ice.
+    - Whisk the matcha with the remaining water, no hotter than 80°C (175°F), and stir it into the oat milk in a glass of ice.
     - Add the lavender syrup to the cream and froth for 20 seconds, until it mounds softly.
     - Pour the cream over the green latte.
   servingTip: Serve it at a spring brunch, where the colors will do the decorating.

@@ -2,7 +2,7 @@
   name: Moroccan Mint Tea
   aliases: [Atay, Maghrebi Mint Tea]
   sourceId: traditional
-  tags: [Regional, Herbal, Sweet, Hot, Classic]
+  tags: [Regional, Leaf tea, Sweet, Hot, Classic]
   glass: Tea glass
   servings: 5
   prepMinutes: 15
@@ -61,14 +61,14 @@
   ingredients:
     - { name: black tea, amount: 3, unit: tbsp, note: Long leaf }
     - { name: cardamom pods, amount: 3, unit: piece, note: Cracked }
-    - { name: dried rose petals, amount: 2, unit: tsp }
+    - { name: dried rose petals, amount: 2, unit: tsp, note: Plus more to garnish }
     - { name: water, amount: 1000, unit: ml }
     - { name: sugar cube, amount: 6, unit: piece, note: To serve, isOptional: true }
   steps:
     - Boil the water in a kettle. Put the black tea, cardamom and rose petals in a china pot and add about half of it.
     - Sit the pot on the open kettle over low heat and let it brew in the steam for 10 minutes, without ever boiling.
     - Pour one glass, hold it to the light to check for a deep amber red, and return it to the pot.
-    - Half fill the glasses, top up from the kettle and pass the sugar cubes.
+    - Half fill the glasses through a strainer and top up from the kettle. Float a few rose petals on each and pass the sugar cubes.
   servingTip: Hold a sugar cube between your teeth and sip the tea through it, or have a date instead.
   info: Iranians serve tea in glass so that its color can be judged. The cardamom and rose should be no more than a scent, and for guests a little saffron often goes in too.
   illustrationSpec:
@@ -79,7 +79,7 @@
 
 - id: russian-tea-with-jam
   name: Russian Tea with Jam
-  aliases: [Zavarka]
+  aliases: [Chai s Varenyem]
   sourceId: traditional
   tags: [Regional, Leaf tea, Berry, Hot, Winter]
   glass: Glass mug
@@ -93,7 +93,7 @@
   steps:
     - Boil the water and pour a quarter of it over the black tea in a small, scalded pot.
     - Cover with a towel for 7 minutes to make the concentrate, called zavarka.
-    - Pour two fingers of it into each glass and fill up with the remaining water, brought back to the boil.
+    - Strain an equal share into each glass and fill up with the remaining water, brought back to a boil.
     - Add a lemon slice, and give everyone a little dish of the jam to take by the spoonful between sips.
   servingTip: Crowd the table with sushki, spice cookies and candies, since tea with nothing to eat is thought inhospitable.
   info: A samovar holds only hot water, with the pot of concentrate keeping warm on top. The proper preserve is varenye, whole berries in syrup, and sour cherry is as traditional as raspberry.
@@ -166,7 +166,7 @@
   name: Shai bil Maramiya
   aliases: [Sage Tea, Bedouin Tea]
   sourceId: traditional
-  tags: [Regional, Herbal, Leaf tea, Hot, Winter]
+  tags: [Regional, Leaf tea, Sweet, Hot, Winter]
   glass: Tea glass
   servings: 4
   prepMinutes: 11
@@ -175,11 +175,12 @@
     - { name: sage, amount: 1, unit: tbsp, note: Whole dried leaves }
     - { name: sugar, amount: 3, unit: tbsp }
     - { name: water, amount: 700, unit: ml }
+    - { name: sage, amount: 4, unit: piece, note: 'Fresh sprigs, to garnish', isOptional: true }
   steps:
     - Bring the water and sugar to a boil in a stovetop kettle.
     - Add the black tea and let it roll for 1 minute.
     - Take the kettle off, push in the sage and close the lid for 4 minutes. Boiled sage tastes of camphor.
-    - Strain into small glasses.
+    - Strain into small glasses and stand a fresh sage sprig in each.
   servingTip: Have it with warm flatbread, olive oil and za'atar.
   info: Palestinians and Jordanians put mint in their tea in summer and sage in winter. The wild, silvery sage sold in Middle Eastern groceries is sweeter than the kitchen kind, and powdered sage will only make mud.
   illustrationSpec:
@@ -220,7 +221,7 @@
   name: Tunisian Pine Nut Tea
   aliases: [Thé aux Pignons]
   sourceId: traditional
-  tags: [Regional, Nutty, Sweet, Hot, Herbal]
+  tags: [Regional, Nutty, Sweet, Hot, Leaf tea]
   glass: Tea glass
   servings: 4
   prepMinutes: 18
@@ -248,7 +249,7 @@
   name: Yerba Mate
   aliases: [Chimarrão, Mate]
   sourceId: traditional
-  tags: [Regional, Bitter, Herbal, Hot, Classic]
+  tags: [Regional, Bitter, Green, Hot, Classic]
   glass: Gourd
   servings: 1
   prepMinutes: 8
@@ -424,7 +425,7 @@
     - { name: green tea, amount: 2, unit: tsp }
     - { name: black tea, amount: 2, unit: tsp }
     - { name: lemon, amount: 60, unit: g, note: Sliced and seeded }
-    - { name: rock sugar, amount: 45, unit: g, note: Uzbek navat if possible }
+    - { name: rock sugar, amount: 45, unit: g, note: 'Finely crushed, Uzbek navat if possible' }
     - { name: water, amount: 850, unit: ml }
     - { name: mint, amount: 2, unit: piece, note: Sprigs, isOptional: true }
   steps:
@@ -434,7 +435,7 @@
     - Pour a bowlful and return it to the pot three times, as Uzbek custom requires, which also dissolves the sugar.
     - Serve in bowls filled less than halfway.
   servingTip: Pour it after plov, a little at a time; a brimming bowl hints that the guest should leave.
-  info: This is the house pot of Uzbek restaurants, where black tea gives the body and green the freshness. Fish out the lemon if the pot will stand, before its pith turns the tea bitter.
+  info: Despite the name, this is mainly a staple of Uzbek restaurants abroad. Black tea gives it body and green tea freshness. Fish out the lemon if the pot will stand, before its pith turns the tea bitter.
   illustrationSpec:
     colors: ['#EFBC4E', '#D48C28']
     texture: clear
