@@ -997,3 +997,15 @@
   name: olive oil
   aliases: [extra-virgin olive oil]
   description: A spoonful rounds out a savory blended drink.
+
+- id: dried-hawthorn
+  name: dried hawthorn
+  aliases: [hawthorn berries, shan zha]
+  description: Tart, red-rimmed slices of a small apple-like fruit, sold in Chinese groceries.
+
+- id: dried-soybeans
+  name: dried soybeans
+  aliases: [soybeans, soya beans]
+  allergens: [soy]
+  description: Hard yellow beans that need a long soak and must be boiled before they are safe to eat.
+  gramsPerCup: 186

@@ -222,3 +222,14 @@
   name: orange flower water
   aliases: [orange blossom water]
   description: A heady distillate of bitter orange blossoms, used a few drops at a time.
+
+- id: celery-seeds
+  name: celery seeds
+  allergens: [celery]
+  description: Tiny brown seeds with a warm, slightly bitter flavor far stronger than the stalk.
+
+- id: mustard-seeds
+  name: mustard seeds
+  aliases: [black mustard seeds, brown mustard seeds]
+  allergens: [mustard]
+  description: Small dark seeds that pop in hot fat and turn nutty instead of sharp.
