@@ -191,7 +191,7 @@
     - { name: ice, unit: to_taste }
     - { name: cinnamon stick, amount: 6, unit: piece, note: To garnish, isOptional: true }
   steps:
-    - Toast the barley in a dry skillet over medium heat for 8 minutes, until tan and smelling of biscuits.
+    - Toast the barley in a dry skillet over medium heat for 8 minutes, until tan and smelling of toast.
     - Let it cool for 10 minutes, then grind it as fine as flour in a spice mill.
     - Whisk it into half of the water with the sugar and ground cinnamon, and simmer for 5 minutes, stirring.
     - Add the remaining water, the evaporated milk and the vanilla. Strain, then chill for 90 minutes.

@@ -48,7 +48,7 @@
     - Add the sugar and simmer for 8 minutes, skimming off the pink foam. Keep your face out of the steam, which stings.
     - Strain through a cloth into a clean bottle and cool for 60 minutes.
     - Stir one part shrub into five parts cold water over ice, and float a few whole raspberries.
-  servingTip: Take it out to whoever is mowing the lawn, for it quenches thirst better than anything sweeter.
+  servingTip: Take it out to whoever is mowing the lawn and wants something sharper than lemonade.
   info: Before refrigeration, American households put up raspberry vinegar like this to carry the short berry season through the summer. Cooking gives it a jammy depth. It keeps for two months in the refrigerator.
   illustrationSpec:
     colors: ['#F56F8E', '#CE1A4E']
