@@ -233,3 +233,8 @@
   aliases: [black mustard seeds, brown mustard seeds]
   allergens: [mustard]
   description: Small dark seeds that pop in hot fat and turn nutty instead of sharp.
+
+- id: bay-leaves
+  name: bay leaves
+  aliases: [laurel leaves]
+  description: They give up their flavor slowly in a simmer and stay tough, so strain them out.
