@@ -186,11 +186,11 @@
     - { name: lime, amount: 1, unit: slice, note: 'Wheel, to garnish', isOptional: true }
   steps:
     - Run a dab of the condensed milk around the rim of the glass and press it into the cracker crumbs.
-    - Stir the lime juice into the remaining condensed milk and wait 2 minutes, until it thickens like pie filling.
-    - Blend the filling with the ice cream and milk for 15 seconds, and stir in the leftover crumbs.
+    - Stir a third of the lime juice into the remaining condensed milk and wait 2 minutes, until it thickens like pie filling.
+    - Blend the filling with the ice cream and milk for 15 seconds, adding the rest of the juice as it runs. Stir in the leftover crumbs.
     - Pour, then add the whipped cream and lime wheel.
   servingTip: Bring it out after crab cakes or peel-and-eat shrimp.
-  info: Lime juice sets condensed milk smoothly, where it would curdle fresh milk, so those two meet first. Like the Florida pie, the shake should be pale yellow and never green.
+  info: Lime juice sets condensed milk smoothly but curdles fresh milk, so never let it sit in the blender with the milk alone. Like the Florida pie, the shake should be pale yellow and never green.
   illustrationSpec:
     colors: ['#FBF8D2', '#EEEDA8']
     texture: creamy
@@ -242,7 +242,7 @@
     - { name: pineapple, amount: 80, unit: g, note: 'Canned, drained' }
     - { name: chocolate syrup, amount: 3, unit: tbsp }
     - { name: milk, amount: 120, unit: ml }
-    - { name: whipped cream, amount: 40, unit: g }
+    - { name: whipped cream, amount: 40, unit: g, isOptional: true }
     - { name: walnuts, amount: 1, unit: tbsp, note: 'Chopped, to top', isOptional: true }
     - { name: maraschino cherries, amount: 2, unit: piece, note: To garnish, isOptional: true }
   steps:
@@ -302,7 +302,7 @@
   servings: 1
   prepMinutes: 7
   ingredients:
-    - { name: cherries, amount: 90, unit: g, note: 'Jarred sour ones, drained' }
+    - { name: cherries, amount: 90, unit: g, note: 'Jarred sour ones, pitted and drained' }
     - { name: chocolate ice cream, amount: 230, unit: g }
     - { name: whipped cream, amount: 35, unit: g }
     - { name: milk, amount: 75, unit: ml }
@@ -442,7 +442,7 @@
   tags: [Dessert, Chocolate, Nutty, Kid-friendly]
   glass: Pint
   servings: 1
-  prepMinutes: 7
+  prepMinutes: 12
   ingredients:
     - { name: chocolate ice cream, amount: 260, unit: g }
     - { name: marshmallows, amount: 25, unit: g, note: Miniature }
@@ -450,7 +450,7 @@
     - { name: milk, amount: 105, unit: ml }
     - { name: chocolate syrup, amount: 2, unit: tsp, note: To drizzle, isOptional: true }
   steps:
-    - Microwave half of the marshmallows with a splash of the milk for 15 seconds and stir them into a sticky cream.
+    - Microwave half of the marshmallows with a splash of the milk for 15 seconds and stir them into a sticky cream. Let it cool for 5 minutes.
     - Blend the ice cream and remaining milk for 15 seconds, then stir in half of the almonds.
     - Pour it into the glass, dropping in spoonfuls of the marshmallow cream as you go.
     - Heap the other marshmallows and almonds on top and drizzle with the syrup.
@@ -476,7 +476,7 @@
     - { name: meringues, amount: 12, unit: g }
     - { name: milk, amount: 75, unit: ml }
     - { name: lemon juice, amount: 15, unit: ml }
-    - { name: whipped cream, amount: 20, unit: g }
+    - { name: whipped cream, amount: 20, unit: g, isOptional: true }
     - { name: lemon, amount: 1, unit: slice, note: 'Wheel, to garnish', isOptional: true }
   steps:
     - Brush a spoonful of the lemon curd in a spiral inside the glass.
@@ -549,13 +549,14 @@
     garnishes: [candy-cane]
     effects: [straw]
 
-- id: cereal-milk-shake
-  name: Cereal Milk Shake
+- id: toasted-cornflake-milkshake
+  name: Toasted Cornflake Milkshake
+  aliases: [Cereal Milk Shake]
   sourceId: traditional
   tags: [Dessert, Modern classic, Sweet, Kid-friendly]
   glass: Can glass
   servings: 1
-  prepMinutes: 42
+  prepMinutes: 50
   ingredients:
     - { name: cornflakes, amount: 40, unit: g }
     - { name: whole milk, amount: 180, unit: ml, note: Cold }
@@ -566,7 +567,7 @@
     - Toast the cornflakes at 150°C (300°F) for 12 minutes, until a deeper gold, and cool them for 5 minutes.
     - Save a handful, and steep the rest in the milk in the refrigerator for 20 minutes.
     - Strain, pressing lightly so that the milk comes through but the mush does not. You will lose nearly half.
-    - Blend the cereal milk with the sugar, a pinch of salt and the ice cream for 15 seconds.
+    - Blend the strained milk with the sugar, a pinch of salt and the ice cream for 15 seconds.
     - Pour and crumble the saved flakes on top.
   servingTip: Saturday morning, in pajamas and in front of cartoons, is the proper setting.
   info: Pastry chef Christina Tosi made the milk at the bottom of the bowl famous as a flavor at Milk Bar in New York. Any cereal can be steeped, and sugary ones need neither the toasting nor the brown sugar.
@@ -603,8 +604,9 @@
     drizzle: berry
     garnishes: [strawberry]
 
-- id: freakshake
-  name: Freakshake
+- id: loaded-chocolate-milkshake
+  name: Loaded Chocolate Milkshake
+  aliases: [Freakshake]
   sourceId: traditional
   tags: [Dessert, Chocolate, Modern classic, Kid-friendly]
   glass: Jar
@@ -627,7 +629,7 @@
     - Bridge the mouth with the brownie and pipe the whipped cream on top of it.
     - Push the skewer through to pin the tower, then let the caramel and remaining sprinkles fall where they will.
   servingTip: Carry it in on a plate with several spoons, and pull out the skewer before children start.
-  info: The craze began in 2015 at Pâtissez, a café in Canberra. The shake itself is kept plain and fairly thin, and the weight of the toppings must rest on the rim of the jar or they will sink.
+  info: The craze for towering shakes began in 2015 at Pâtissez, a café in Canberra. The shake itself is kept plain and fairly thin, and the weight of the toppings must rest on the rim of the jar or they will sink.
   illustrationSpec:
     colors: ['#A67858', '#70442C']
     texture: creamy

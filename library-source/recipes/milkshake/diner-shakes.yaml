@@ -196,8 +196,8 @@
     - { name: milk, amount: 90, unit: ml }
     - { name: whipped cream, amount: 20, unit: g, isOptional: true }
   steps:
-    - Stir two thirds of the caramel and half of the salt into the milk until both have dissolved.
-    - Blend this with the ice cream for 15 seconds, then taste. The salt should be noticeable just after the sweetness.
+    - Blend two thirds of the caramel and half of the salt with the milk for 10 seconds, until no sauce sticks to the bottom.
+    - Add the ice cream and blend for 15 seconds, then taste. The salt should be noticeable just after the sweetness.
     - Pour and top with whipped cream, the remaining caramel and as much of the remaining salt as you like.
   servingTip: Put out a bowl of pretzels for scooping up the cream.
   info: Cold and cream both soften caramel, so buy the darkest, most nearly bitter sauce you can. If you only have fine table salt, use half as much and put it all in the blender.
@@ -214,7 +214,7 @@
   tags: [Classic, Chocolate, Herbal, Kid-friendly]
   glass: Milkshake glass
   servings: 1
-  prepMinutes: 8
+  prepMinutes: 12
   ingredients:
     - { name: mint chocolate chip ice cream, amount: 260, unit: g }
     - { name: milk, amount: 105, unit: ml }
@@ -222,7 +222,7 @@
     - { name: whipped cream, amount: 20, unit: g, isOptional: true }
     - { name: mint, amount: 1, unit: piece, note: 'Sprig, to garnish', isOptional: true }
   steps:
-    - Shave a little of the chocolate for the top. Melt the rest in the microwave for 45 seconds and let it cool until barely warm.
+    - Shave a little of the chocolate for the top. Microwave the rest in bursts of 15 seconds until melted, then cool it for 5 minutes.
     - Blend the ice cream and milk on low for 10 seconds.
     - Drizzle the melted chocolate over the surface in thin threads, let them harden, then pulse once to shatter them.
     - Pour and add the whipped cream, shavings and mint.
@@ -310,7 +310,7 @@
     - Mash it with the sugar and lemon juice and chill for 15 minutes.
     - Blend most of the mash with the milk and ice cream for 15 seconds.
     - Stir in the remaining mash for soft bits of fruit, and serve with whipped cream and the slice.
-  servingTip: Follow a fried chicken sandwich with it, as much of the South does in July.
+  servingTip: Make it in July, at the height of the peach season, to follow a fried chicken sandwich.
   info: Sugaring the fruit keeps the pieces tender, where plain ones would freeze hard against the ice cream. In winter, canned peaches make a better shake than imported fresh ones.
   illustrationSpec:
     colors: ['#FFE2BC', '#FCC28E']
@@ -428,8 +428,9 @@
     garnishes: [orange-wheel]
     effects: [straw]
 
-- id: shamrock-shake
-  name: Shamrock Shake
+- id: vanilla-mint-milkshake
+  name: Vanilla Mint Milkshake
+  aliases: [Shamrock Shake]
   sourceId: traditional
   tags: [Holiday, Herbal, Classic, Kid-friendly]
   glass: Milkshake glass
@@ -439,12 +440,12 @@
     - { name: vanilla ice cream, amount: 260, unit: g }
     - { name: peppermint extract, amount: 0.125, unit: tsp }
     - { name: milk, amount: 120, unit: ml }
-    - { name: food coloring, unit: to_taste, note: Green }
+    - { name: food coloring, unit: to_taste, note: Green, isOptional: true }
     - { name: whipped cream, amount: 20, unit: g, isOptional: true }
     - { name: maraschino cherry, amount: 1, unit: piece, note: To garnish, isOptional: true }
   steps:
-    - Stir the peppermint extract into the milk and tint it, drop by drop, a good deal greener than you want the shake. The coloring will pale.
-    - Blend the green milk with the ice cream for 20 seconds, until there are no streaks.
+    - Stir the peppermint extract into the milk. Add the coloring by the drop until it is much greener than you want the shake, as ice cream will pale it.
+    - Blend the mint milk with the ice cream for 20 seconds, until there are no streaks.
     - Pour and top with a tall swirl of whipped cream and the cherry.
   servingTip: Make a round on March 17, so that the children have something green to toast with.
   info: This copy of the fast-food St. Patrick's Day special is a vanilla shake with only a breath of mint. Too much extract tastes like toothpaste, and the only cure is more ice cream.
@@ -541,7 +542,7 @@
   tags: [Nutty, Sweet, Fall]
   glass: Jar
   servings: 1
-  prepMinutes: 20
+  prepMinutes: 30
   ingredients:
     - { name: maple syrup, amount: 2, unit: tbsp, note: Dark }
     - { name: walnuts, amount: 25, unit: g }

@@ -289,7 +289,7 @@
   name: Coffee Jelly Float
   sourceId: traditional
   tags: [Float, Regional, Dessert, Make ahead]
-  glass: Highball
+  glass: Can glass
   servings: 2
   prepMinutes: 195
   ingredients:

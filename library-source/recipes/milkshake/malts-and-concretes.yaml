@@ -191,8 +191,9 @@
     drizzle: chocolate
     garnishes: [cherry]
 
-- id: chocolate-frosty
-  name: Chocolate Frosty
+- id: chocolate-soft-serve-shake
+  name: Chocolate Soft-Serve Shake
+  aliases: [Chocolate Frosty]
   sourceId: traditional
   tags: [Frozen, Chocolate, Make ahead, Kid-friendly]
   glass: Tumbler

@@ -17,7 +17,7 @@
     - Add the milk and blend for 20 seconds, until thick and frothy.
     - Pour into a tall glass and float the ice cream on it.
     - Decorate with the mango pieces, cashews and cherry.
-  servingTip: In India and Pakistan it is an afternoon ritual of the school holidays, for as long as the mangoes last.
+  servingTip: In India and Pakistan it is an afternoon ritual of summer vacation, for as long as the mangoes last.
   info: The fruit does the thickening, and the ice cream rides on top. Use a fully sweet mango such as Alphonso or Chaunsa, because a sour one can curdle the milk.
   illustrationSpec:
     colors: ['#FFD668', '#FCB434']
@@ -49,7 +49,7 @@
     - Pour the milk slowly down the side, so that the pink creeps up from below.
     - Top with the ice cream, the last of the syrup and the pistachios.
   servingTip: Show off the layers, then stir them all together and alternate between spoon and straw.
-  info: This South Asian dessert in a glass descends from Persian faloodeh, a rose-scented ice with noodles. It is as much about texture as taste, so do not leave out the seeds; chia is the closest substitute.
+  info: This South Asian dessert in a glass descends from Persian faloodeh, a rose-scented ice with noodles. The seeds give it much of its texture, and chia is the closest substitute. Let either swell fully, since half-soaked seeds can cause choking.
   illustrationSpec:
     colors: ['#FEEEF0', '#F9AEC4', '#D92A58']
     texture: creamy
@@ -93,7 +93,7 @@
   tags: [Regional, Nutty, Spiced, Make ahead, Kid-friendly]
   glass: Rocks
   servings: 3
-  prepMinutes: 165
+  prepMinutes: 180
   ingredients:
     - { name: almonds, amount: 60, unit: g, note: Raw }
     - { name: whole milk, amount: 720, unit: ml }
@@ -130,8 +130,8 @@
     - { name: ice, amount: 50, unit: g }
     - { name: chocolate syrup, amount: 2, unit: tsp, note: For the glass, isOptional: true }
   steps:
-    - Whip the instant coffee, sugar and water in the blender for 1 minute, until pale and foamy.
-    - Add the milk, ice and ice cream and blend on high for 40 seconds, until the froth is two fingers deep.
+    - Beat the instant coffee, sugar and water in a bowl with a fork for 1 minute, until dissolved and foamy.
+    - Scrape it into the blender, add the milk, ice and ice cream and blend on high for 40 seconds, until the froth is two fingers deep.
     - Swirl the chocolate syrup around a tall glass and pour the coffee in from a height.
   servingTip: Linger over it with friends and a plate of chili cheese toast, college canteen style.
   info: Order cold coffee in India and you get this sweet, frothy shake. Instant coffee is essential, since it foams in a way that brewed coffee will not.
@@ -162,7 +162,7 @@
     - Blend with the ice cream for 15 seconds, until evenly jade.
     - Pour, add the whipped cream and dust with more matcha.
   servingTip: Add a spoonful of sweet red beans on top, as the tea houses of Kyoto and Uji do.
-  info: It takes about twice the matcha of a latte to cut through ice cream, and the bitter edge is the pleasure of it. That also makes it a poor choice close to bedtime.
+  info: Ice cream needs more matcha than a latte does, and the bitter edge is the pleasure of it. Expect at least as much caffeine as in a cup of coffee.
   illustrationSpec:
     colors: ['#B8D688', '#88B254']
     texture: creamy
@@ -244,7 +244,7 @@
     - Pack crushed ice on top, nearly to the rim.
     - Pour the evaporated milk over the ice and let it seep down.
     - Add the ice cream, a long spoon and a wide straw.
-  servingTip: Churn it up from the bottom, and order a buttered pineapple bun to go with it.
+  servingTip: Churn it up from the bottom, and have a buttered pineapple bun with it.
   info: Hung dau bing is a standby of Hong Kong's cha chaan teng diners, where the scoop on top costs a little extra. Buy whole sweetened adzuki beans, because smooth paste just makes the drink muddy.
   illustrationSpec:
     colors: ['#FBF1DC', '#EEDAC2', '#7E3436']

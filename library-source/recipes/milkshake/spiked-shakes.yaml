@@ -125,7 +125,7 @@
     - { name: milk, amount: 60, unit: ml }
     - { name: ground cinnamon, unit: to_taste, note: For dusting, isOptional: true }
   steps:
-    - Chop the raisins roughly, so that they drink faster, and soak them in the rum for 1 hour.
+    - Chop the raisins roughly, so that they plump faster, and soak them in the rum for 1 hour.
     - Lift out a spoonful, and blend the rest with their rum and the milk for 30 seconds.
     - Add the ice cream and pulse until just smooth.
     - Pour, drop the saved raisins on top and dust with cinnamon.

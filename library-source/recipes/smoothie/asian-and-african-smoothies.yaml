@@ -37,7 +37,7 @@
     - { name: milk, amount: 75, unit: ml }
     - { name: crushed ice, amount: 110, unit: g }
   steps:
-    - Open each jackfruit pod and pull out the seed and its rubbery sleeve. Cut one pod into thin ribbons for the top.
+    - Open each jackfruit pod and pull out the seed and its rubbery sleeve. Cut a little of the flesh into thin ribbons for the top.
     - Chop the rest across the fibers and blend it with the milk, condensed milk and yogurt for 1 minute.
     - Add the crushed ice and blend for 20 seconds, until it mounds.
     - Pour into a tall glass and heap the ribbons on it.
@@ -67,7 +67,7 @@
     - Blend the avocado, water, sugar, ice and remaining condensed milk for 40 seconds.
     - Spoon most of the sauce around the inside of the glass and let it run down in stripes.
     - Pour in the avocado and finish with the rest of the sauce.
-  servingTip: Leave it unstirred, and order it the Indonesian way, with satay or a hot plate of Padang food.
+  servingTip: Leave it unstirred, and drink it the Indonesian way, with satay or a fiery plate of Padang food.
   info: Avocado and chocolate is an everyday pairing at juice stalls across Indonesia. Vendors use chocolate-flavored condensed milk from a can, which the quick sauce here imitates.
   illustrationSpec:
     colors: ['#C8E08A', '#9FC65A']
@@ -170,13 +170,13 @@
     - { name: ice, amount: 100, unit: g }
     - { name: water, unit: to_taste, note: For cooking the sago }
   steps:
-    - Rain the sago into a large pan of boiling water and cook for 12 minutes, stirring now and then.
+    - Sprinkle the sago into a large pan of boiling water and cook for 12 minutes, stirring now and then.
     - Cover and leave off the heat for 10 minutes, until the pearls are clear, then rinse them cold and drain.
     - Dice a quarter of the mango, and tease the pomelo into its separate little beads.
     - Blend the remaining mango with the coconut milk, evaporated milk, sugar and ice for 30 seconds.
     - Spoon the sago into glasses, pour the mango cream over it and top with the diced mango and pomelo.
   servingTip: Use a wide straw, or ladle it into small bowls to end a Cantonese dinner.
-  info: This began as a Hong Kong restaurant dessert and is now a tea shop drink as well. The slightly bitter pop of pomelo keeps it from cloying, and pink grapefruit is the usual stand-in.
+  info: This began as a Hong Kong restaurant dessert and is now a tea shop drink as well. The slightly bitter pop of pomelo keeps it from cloying, and pink grapefruit is the usual stand-in. Both fruits interact with some medicines, so check the label of any that you take.
   illustrationSpec:
     colors: ['#FFCB4C', '#FDD878', '#FDF0CC']
     texture: creamy
@@ -193,7 +193,7 @@
   ingredients:
     - { name: mung beans, amount: 100, unit: g, note: 'Dried, whole' }
     - { name: milk, amount: 180, unit: ml, note: Cold }
-    - { name: brown sugar, amount: 55, unit: g }
+    - { name: brown sugar, amount: 70, unit: g }
     - { name: water, amount: 480, unit: ml }
     - { name: ice, amount: 280, unit: g }
   steps:
@@ -239,6 +239,7 @@
 
 - id: misutgaru
   name: Misutgaru
+  aliases: [Misugaru]
   sourceId: traditional
   tags: [Regional, Nutty, Breakfast, Iced]
   glass: Tumbler
@@ -324,10 +325,10 @@
   servings: 2
   prepMinutes: 15
   ingredients:
-    - { name: avocado, amount: 170, unit: g, note: Ripe flesh }
+    - { name: avocado, amount: 200, unit: g, note: Ripe flesh }
     - { name: dates, amount: 60, unit: g, note: 'Soft, pitted' }
     - { name: almonds, amount: 30, unit: g, note: Toasted }
-    - { name: milk, amount: 390, unit: ml, note: Very cold }
+    - { name: milk, amount: 330, unit: ml, note: Very cold }
     - { name: sugar, amount: 1, unit: tbsp }
     - { name: banana, amount: 90, unit: g, note: Peeled }
     - { name: apple, amount: 70, unit: g }
@@ -336,9 +337,9 @@
     - { name: chocolate sandwich cookies, amount: 2, unit: piece, note: To top, isOptional: true }
   steps:
     - Blend the milk with the dates, sugar and half of the almonds for 1 minute, then add the avocado and blend for 20 seconds.
-    - Dice the banana and apple, toss them with the raisins, and chop the remaining almonds.
+    - Cut a slice of banana for each glass. Dice the rest with the apple, toss them with the raisins, and chop the remaining almonds.
     - Fill tall glasses with alternating spoonfuls of fruit and avocado cream, ending with the avocado.
-    - Crown each with whipped cream, the chopped almonds, a cookie and a last piece of banana.
+    - Crown each with whipped cream, the chopped almonds, a cookie and a banana slice.
   servingTip: It is a meal in a glass, and a favorite late on Ramadan evenings.
   info: Morocco's neighborhood dairy bars start with a plain avocado shake and compete over how much they can load onto it. Some add a whole caramel flan or a candy bar, so treat this list as a modest beginning.
   illustrationSpec:
@@ -369,7 +370,7 @@
     - Rub it through a sieve into a pitcher and discard the seeds.
     - Whisk briefly to bring back the froth, then pour and add the mint.
   servingTip: Offer it to visitors in the late afternoon, with a plate of butter cookies.
-  info: Egypt's guavas are pale inside and arrive in the fall, when juice shops hang them in nets by the door. They are ready when they turn yellow and you can smell them from across the room.
+  info: Egypt's guavas are usually pale inside, so the drink is ivory, but pink ones work just as well. They are ready when they turn yellow and you can smell them from across the room.
   illustrationSpec:
     colors: ['#FDF8E6', '#F3E8C4']
     texture: creamy
@@ -425,7 +426,7 @@
     - { name: mascarpone, amount: 70, unit: g, note: Or ashta }
     - { name: orange flower water, amount: 0.5, unit: tsp }
     - { name: honey, amount: 2, unit: tbsp }
-    - { name: pistachios, amount: 1, unit: tbsp, note: Chopped }
+    - { name: pistachios, amount: 1, unit: tbsp, note: 'Chopped, to top', isOptional: true }
   steps:
     - Blend three quarters of the strawberries with the orange juice, half of the banana and half of the honey for 30 seconds.
     - Cut the mango, kiwi and the remaining banana and berries into large chunks, and stack most of them in tall glasses.

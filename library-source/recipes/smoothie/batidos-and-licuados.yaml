@@ -172,7 +172,7 @@
   steps:
     - Spoon the avocado into the blender, without scraping the skin too closely, and add the milk and sugar.
     - Blend for 35 seconds, until it coats the sides like paint.
-    - Pulse in the lime juice only now, when the milk is too thick to curdle, and serve with the wedge.
+    - Pulse in the lime juice last, so that it never sits in plain milk and curdles it, and serve right away with the wedge.
   servingTip: Warm pão de queijo is the right thing to eat with it.
   info: Brazilians mostly treat avocado as a fruit for sugar and lime, and a vitamina is any fruit blended with milk. Their avocados are large and watery, so if you have that kind instead of Hass, use half again as much.
   illustrationSpec:
@@ -245,13 +245,13 @@
   servings: 2
   prepMinutes: 7
   ingredients:
-    - { name: blackberries, amount: 260, unit: g, note: 'Frozen, Andean if possible' }
+    - { name: blackberries, amount: 260, unit: g, note: 'Fresh or thawed, Andean if possible' }
     - { name: milk, amount: 300, unit: ml, note: Very cold }
     - { name: sugar, amount: 3, unit: tbsp }
-    - { name: water, amount: 150, unit: ml }
+    - { name: water, amount: 150, unit: ml, note: Very cold }
     - { name: blackberries, amount: 2, unit: piece, note: To garnish, isOptional: true }
   steps:
-    - Blend the frozen blackberries with the water and sugar for 20 seconds.
+    - Blend the blackberries, except the garnish, with the water and sugar for 20 seconds.
     - Strain out the seeds, stirring with a spoon to hurry the juice through.
     - Rinse the blender, start the milk spinning in it and pour the juice in through the lid. Stop after 15 seconds, when it is frothy.
     - Serve right away, with a berry on each glass.
@@ -365,7 +365,7 @@
     - Remove the sticks and cloves and blend the cold oats for 90 seconds, until as smooth as cream.
     - Pour into glasses and dust with ground cinnamon.
   servingTip: Serve it as cold as you can get it, with a hot buñuelo or pandebono.
-  info: Colombians buy this chilled oat drink from street carts and bakeries at any hour. It keeps for three days and thickens a little on each, so loosen it with milk as needed.
+  info: Colombians buy this chilled oat drink from street carts and bakeries at any hour. It keeps for three days in the refrigerator and goes on thickening, so loosen it with milk as needed.
   illustrationSpec:
     colors: ['#FBF3E0', '#EDDDBC']
     texture: creamy

@@ -232,7 +232,7 @@
   steps:
     - Pull the orange into segments, discarding the seeds and the white core, and blend it with the yogurt until liquid.
     - Add the cranberries, banana and maple syrup and run on high for 75 seconds, as cranberry skins are slow to break down.
-    - Taste it. It should be brisk without making you wince, so add more syrup if it does.
+    - Taste it. It should be brisk, but add more syrup if it makes you wince.
     - Pour into a tall glass and hang the orange wheel on the edge.
   servingTip: It is a good use for the half bag of cranberries left over on the morning after Thanksgiving.
   info: Raw cranberries are sour and a little bitter, so a small handful flavors the whole glass. Dried ones are no substitute, but a big spoonful of cranberry sauce can replace both the berries and the syrup.
@@ -340,7 +340,7 @@
     - Hold back a raspberry, add the others with the yogurt and rose water, and blend for 30 seconds, until bright pink.
     - Pour into a stemmed glass and float the last raspberry and a few rose petals on top.
   servingTip: Put it on a breakfast-in-bed tray with an almond croissant.
-  info: Rose, lychee and raspberry are the trio in Pierre Hermé's Ispahan macaron. Lychee already smells faintly of roses, so only a few drops of rose water are needed to bring that forward.
+  info: Rose, lychee and raspberry are the trio in Pierre Hermé's Ispahan macaron. Lychee already smells faintly of roses, so very little rose water is needed to bring that forward.
   illustrationSpec:
     colors: ['#F9A9C2', '#EC6494']
     texture: speckled
@@ -365,7 +365,7 @@
     - Blend the milk, honey, pear and currants for 1 minute, until inky and free of large pieces of skin.
     - Spoon in the skyr and pulse only until the white streaks vanish, which keeps it thick.
   servingTip: Serve it the Nordic way, with rye crispbread, butter and a slice of mild cheese.
-  info: Icelandic skyr is dense and nearly fat-free, and it stands up to the musky sharpness of blackcurrants. Both are sour, so the pear and honey are needed rather than nice to have.
+  info: Icelandic skyr is dense and nearly fat-free, and it stands up to the musky sharpness of blackcurrants. Both are sour, so do not cut back on the pear or the honey.
   illustrationSpec:
     colors: ['#B868A8', '#8A357F']
     texture: speckled
@@ -388,7 +388,7 @@
     - Blend the other grapes with the grape juice and lemon juice for 70 seconds, until no curls of skin cling to the jar.
     - Add the yogurt and blend for 10 seconds, until the dark slush turns lilac.
     - Pour, and lay the pick of grapes across the glass.
-  servingTip: Give it to a child after school with peanut butter crackers.
+  servingTip: Serve it after school with peanut butter crackers. Leave off the pick for young children, who can choke on whole grapes.
   info: Fresh Concords are full of seeds and in season for only a few weeks, so the bottled juice supplies their jammy perfume and table grapes supply the body. Freeze the grapes the night before, off their stems.
   illustrationSpec:
     colors: ['#A877BC', '#74408F']

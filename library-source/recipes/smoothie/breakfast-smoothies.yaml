@@ -37,13 +37,13 @@
     - { name: peanut butter, amount: 2, unit: tbsp }
     - { name: banana, amount: 150, unit: g, note: Sliced and frozen }
     - { name: milk, amount: 240, unit: ml }
-    - { name: salt, unit: to_taste }
+    - { name: salt, unit: to_taste, isOptional: true }
     - { name: peanuts, amount: 2, unit: tsp, note: 'Chopped, to top', isOptional: true }
   steps:
-    - Put the milk and banana in the blender and drop the peanut butter in the center, where it cannot stick to the walls.
+    - Put the milk and all but a slice of the banana in the blender, and drop the peanut butter in the center, where it cannot stick to the walls.
     - Blend for 45 seconds, until thick and the color of a manila envelope.
     - Taste, and add a pinch of salt if your peanut butter has none.
-    - Pour into a pint glass and top with the chopped peanuts.
+    - Pour into a pint glass, top with the chopped peanuts and put the banana slice on the rim.
   servingTip: Choose it on days when lunch is a long way off.
   info: With a well-ripened banana there is no call for sweetener. Natural peanut butter has the stronger roasted flavor, and the blender does the stirring that it usually needs.
   illustrationSpec:
@@ -144,7 +144,7 @@
   servings: 1
   prepMinutes: 485
   ingredients:
-    - { name: rolled oats, amount: 40, unit: g }
+    - { name: rolled oats, amount: 40, unit: g, note: Plus a few to top }
     - { name: milk, amount: 240, unit: ml }
     - { name: peaches, amount: 110, unit: g, note: Frozen slices }
     - { name: yogurt, amount: 50, unit: g }
@@ -155,7 +155,7 @@
     - Before bed, shake the oats, milk, yogurt, flaxseed, maple syrup and a pinch of salt in a jar, then drop in the frozen peaches.
     - Refrigerate for 8 hours, while the oats swell and the fruit thaws into them.
     - In the morning, empty the jar into the blender and run it for 30 seconds, until it pours like thin batter.
-    - Return it to the same jar to drink.
+    - Return it to the same jar and scatter a few dry oats on top.
   servingTip: Line up three jars on Sunday night; they keep until Wednesday.
   info: Soaked oats blend to a silkiness that dry ones never reach, and with nothing left frozen even a stick blender can manage it. Cherries or mango can take the place of the peaches.
   illustrationSpec:
@@ -210,8 +210,8 @@
   steps:
     - Cover the raisins with hot water and let them plump for 10 minutes.
     - Meanwhile, shake the oats in a dry pan over medium heat for 5 minutes, until a shade darker, and tip them out to cool.
-    - Blend the oats, oat milk, molasses, cinnamon and banana for 1 minute.
-    - Drain the raisins, add them and blend for 10 seconds, so that small chewy bits are left.
+    - Blend most of the oats with the oat milk, molasses, cinnamon and banana for 1 minute.
+    - Drain the raisins, add them and blend for 10 seconds, so that small chewy bits are left. Pour and top with the remaining oats.
   servingTip: Keep a spoon handy for the raisins that settle at the bottom.
   info: Toasting is what makes the oats taste of cookie instead of porridge, and a dab of molasses supplies the brown sugar note. Dry raisins only wedge under the blades, so do not skip the soak.
   illustrationSpec:
@@ -410,7 +410,7 @@
     - Blend for 30 seconds, until it looks like pudding and shows no green.
     - Add the ice and a good pinch of salt and blend for 20 seconds to chill and loosen it.
     - Scrape into a tumbler and set the raspberries on top.
-  servingTip: Divided among espresso cups and chilled for an hour, it passes for chocolate mousse.
+  servingTip: It is rich enough to divide among espresso cups and serve as dessert, with extra berries.
   info: Neither avocado nor cocoa has any sweetness, which is why this takes more syrup than most smoothies. An overripe avocado is the one thing the chocolate cannot hide.
   illustrationSpec:
     colors: ['#835A40', '#573422']

@@ -386,7 +386,7 @@
   tags: [Creamy, Spiced, Plant-based, Fall, Make ahead]
   glass: Tumbler
   servings: 2
-  prepMinutes: 120
+  prepMinutes: 130
   ingredients:
     - { name: sweet potato, amount: 280, unit: g, note: Orange-fleshed }
     - { name: oat milk, amount: 360, unit: ml }

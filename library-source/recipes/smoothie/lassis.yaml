@@ -164,7 +164,7 @@
 - id: strawberry-lassi
   name: Strawberry Lassi
   sourceId: traditional
-  tags: [Yogurt, Berry, Floral, Kid-friendly]
+  tags: [Yogurt, Berry, Floral, Regional, Kid-friendly]
   glass: Tumbler
   servings: 1
   prepMinutes: 7

@@ -176,7 +176,7 @@
   tags: [Fruity, Spiced, Yogurt, Make ahead]
   glass: Tumbler
   servings: 2
-  prepMinutes: 60
+  prepMinutes: 70
   ingredients:
     - { name: plums, amount: 400, unit: g, note: 'Dark-skinned, halved and pitted' }
     - { name: ground cardamom, amount: 0.25, unit: tsp }

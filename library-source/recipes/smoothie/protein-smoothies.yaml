@@ -226,10 +226,10 @@
     - { name: ice, amount: 60, unit: g }
     - { name: thyme, amount: 1, unit: piece, note: 'Sprig, to garnish', isOptional: true }
   steps:
-    - Rub the walnuts in a dish towel to shed their bitter, papery skins, and break up one half for the top.
+    - Rub the walnuts in a dish towel to shed their bitter, papery skins, and break up a few pieces for the top.
     - Blend the others with the milk and most of the honey for 40 seconds.
     - Add the yogurt and ice and blend for 20 seconds, only until the ice is crushed.
-    - Pour, trail the last of the honey over the surface, and add the broken walnut and the thyme.
+    - Pour, trail the last of the honey over the surface, and add the broken walnuts and the thyme.
   servingTip: Ripe figs or a bunch of grapes are all it needs beside it.
   info: This is yiaourti me meli, the yogurt and honey that ends many Greek meals, loosened enough to drink. The honey is the main flavor, so use a bold one such as thyme or pine.
   illustrationSpec:
@@ -344,7 +344,6 @@
   illustrationSpec:
     colors: ['#EEDDBA', '#D6BA88']
     texture: speckled
-    dusting: oats
     effects: [straw]
 
 - id: kinako-banana-smoothie

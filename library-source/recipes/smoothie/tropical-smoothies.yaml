@@ -49,8 +49,8 @@
     garnishes: [banana]
     effects: [straw]
 
-- id: tropical-smoothie
-  name: Tropical Smoothie
+- id: tropical-fruit-smoothie
+  name: Tropical Fruit Smoothie
   sourceId: traditional
   tags: [Tropical, Classic, Plant-based, Summer, Kid-friendly]
   glass: Hurricane
@@ -64,7 +64,7 @@
     - { name: orange juice, amount: 120, unit: ml }
     - { name: orange, amount: 2, unit: slice, note: 'Wheels, to garnish', isOptional: true }
   steps:
-    - Start the pineapple in the blender with the coconut water and orange juice, and give its fibers a head start of 20 seconds.
+    - Blend the pineapple with the coconut water and orange juice for 20 seconds, since its fibers need a head start.
     - Add the mango and banana and blend for 40 seconds, until the color is an even gold.
     - Pour into hurricane glasses and dress each with an orange wheel.
   servingTip: Chill the glasses first if you are taking them out into the sun.
@@ -116,11 +116,12 @@
     - { name: yogurt, amount: 100, unit: g }
     - { name: water, amount: 60, unit: ml }
     - { name: honey, amount: 1, unit: tbsp }
+    - { name: passion fruit, amount: 0.5, unit: piece, note: To garnish, isOptional: true }
   steps:
     - Reserve a spoonful of the passion fruit pulp. Pulse the rest with the water a few times to knock the juice off the seeds.
     - Strain, throw away the seeds and return the juice to the rinsed blender.
     - Add the yogurt, honey and mango and blend for 40 seconds, until smooth and buttercup yellow.
-    - Pour, then spoon the reserved pulp over the surface for crunch.
+    - Pour, spoon the reserved pulp over the surface for crunch, and float the passion fruit half on top.
   servingTip: Its sharpness is welcome next to something rich, such as French toast or coconut pancakes.
   info: Buy passion fruit that is dimpled and heavy for its size; three or four will fill one glass with scent. Blending the seeds at full speed leaves black grit, which is why they come out first.
   illustrationSpec:
@@ -351,7 +352,7 @@
   tags: [Tropical, Spiced, Nutty, Make ahead]
   glass: Jar
   servings: 2
-  prepMinutes: 75
+  prepMinutes: 90
   ingredients:
     - { name: plantain, amount: 300, unit: g, note: 'Nearly black, in its skin' }
     - { name: milk, amount: 420, unit: ml }
@@ -361,7 +362,7 @@
     - { name: ice, amount: 120, unit: g }
   steps:
     - Slit the plantain skin lengthwise and roast at 200°C (400°F) for 25 minutes, until the flesh is golden, soft and oozing.
-    - Peel it once you can handle it, slice it and refrigerate for 40 minutes.
+    - Let it cool for 10 minutes, then peel it, slice it and refrigerate for 40 minutes.
     - Chop a few of the peanuts for the top. Blend the rest with the milk, sugar, nutmeg and plantain for 1 minute.
     - Add the ice and blend for 20 seconds, then pour into jars and scatter with the chopped peanuts.
   servingTip: Roast the plantain alongside dinner and chill it overnight for a breakfast that lasts until lunch.
