@@ -141,7 +141,7 @@
   tags: [Frozen, Regional, Citrus, Make ahead, Kid-friendly]
   glass: Highball
   servings: 4
-  prepMinutes: 210
+  prepMinutes: 220
   ingredients:
     - { name: lemon, amount: 400, unit: g, note: 'Scrubbed, plus slices to garnish' }
     - { name: sugar, amount: 160, unit: g }
@@ -210,7 +210,7 @@
     - Blend the juice with the simple syrup, water and ice for 30 seconds.
     - Add the egg white and blend for 10 seconds more, until the slush turns white and swells.
     - Pour into stemmed glasses, sharing out the foam, and garnish with lime.
-  servingTip: Lima's cevicherías serve it by the jug at lunch, with toasted corn to nibble.
+  servingTip: Lima's cevicherías serve it by the pitcher at lunch, with toasted corn to nibble.
   info: Menus in Peru list it as "limonada frozen," with the English word. Some places add egg white for a head like a Pisco Sour's; it is not cooked, so use a pasteurized one or leave it out.
   illustrationSpec:
     colors: ['#F6FAE2', '#DFEDAE']
@@ -270,7 +270,7 @@
     - Add the lime juice, sugar, water and ice and blend for 30 seconds, until slushy and pink.
     - Drop in the cherries and pulse a few times, so that they stay as red confetti.
     - Pour, and top each glass with a whole cherry and a slice of lime.
-  servingTip: Order it the Colombian way, with a loaded hamburger or a platter of grilled meat and arepas.
+  servingTip: Serve it the Colombian way, with a loaded hamburger or a platter of grilled meat and arepas.
   info: Restaurants in Colombia usually offer a whole list of limonadas, and this is the one that children point to. It depends on the candied almond taste of jarred cherries, so fresh ones are no improvement.
   illustrationSpec:
     colors: ['#FC9AA6', '#EE3A58']

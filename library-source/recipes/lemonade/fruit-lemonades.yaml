@@ -36,7 +36,7 @@
   prepMinutes: 12
   ingredients:
     - { name: raspberries, amount: 170, unit: g, note: Plus more to garnish }
-    - { name: lemon juice, amount: 120, unit: ml }
+    - { name: lemon juice, amount: 105, unit: ml }
     - { name: sugar, amount: 115, unit: g }
     - { name: water, amount: 780, unit: ml, note: Cold }
     - { name: ice, unit: to_taste }
@@ -73,7 +73,7 @@
   steps:
     - Simmer the blueberries and sugar in a quarter of the water for 8 minutes, until the skins burst and the liquid is inky.
     - Strain into a pitcher, pressing on the skins, and add the remaining water before the syrup has a chance to gel.
-    - Stir in the lemon juice, which shifts the color from navy to magenta, and chill for 30 minutes.
+    - Stir in the lemon juice, which shifts the color from dark purple to magenta, and chill for 30 minutes.
     - Serve over ice with whole blueberries and a slice of lemon.
   servingTip: Pour it with lobster rolls and corn on the cob, as they do in Maine.
   info: A blueberry's color and most of its flavor are locked in the skin, and it takes heat to get them out. Small wild ones, usually sold frozen, have the most skin for their weight.
@@ -232,7 +232,7 @@
   tags: [Berry, Sour, Holiday, Winter, Kid-friendly]
   glass: Pitcher
   servings: 6
-  prepMinutes: 75
+  prepMinutes: 85
   ingredients:
     - { name: cranberries, amount: 225, unit: g, note: Plus frozen ones to garnish }
     - { name: lemon juice, amount: 135, unit: ml }
@@ -247,7 +247,7 @@
     - Add the lemon juice and refrigerate for 60 minutes.
     - Serve from a pitcher with ice, lemon slices and a raft of frozen cranberries.
   servingTip: Give it a place on the Christmas table, where it refreshes between helpings of turkey and stuffing.
-  info: Whole cranberries bring a dry, slightly tannic bite that the bottled cocktail has lost. They are nearly as sour as lemons, which is why there is so little juice for this much sugar.
+  info: Whole cranberries bring a dry, slightly tannic bite that the bottled cocktail has lost. They carry plenty of acid of their own, which is why there is so little juice for this much sugar.
   illustrationSpec:
     colors: ['#F3687E', '#C9173C']
     texture: cloudy

@@ -20,9 +20,9 @@
     - Strain, add the lemon juice and remaining water, and chill for 30 minutes.
     - Pour over ice and garnish with the lemon slices and lavender stems.
   servingTip: Serve it at a bridal shower with shortbread or goat cheese toasts.
-  info: Too much lavender, or too long a steep, is what makes people think of soap. English lavender is the sweetest kind. The buds alone give only a faint pink, so the lilac shade comes from the blueberries.
+  info: Too much lavender, or too long a steep, is what makes people think of soap. English lavender is the sweetest kind. The buds alone give only a faint blush, which the blueberries deepen to orchid pink.
   illustrationSpec:
-    colors: ['#F0DDF2', '#D0A2DC']
+    colors: ['#F7DFEE', '#E2A0CF']
     texture: cloudy
     ice: cubed
     garnishes: [lavender, lemon-wheel]
@@ -327,7 +327,7 @@
   servings: 4
   prepMinutes: 40
   ingredients:
-    - { name: cardamom pods, amount: 8, unit: piece, note: Green }
+    - { name: cardamom pods, amount: 1.5, unit: tsp, note: Green }
     - { name: lemon juice, amount: 120, unit: ml }
     - { name: sugar, amount: 95, unit: g }
     - { name: water, amount: 720, unit: ml, note: Cold }

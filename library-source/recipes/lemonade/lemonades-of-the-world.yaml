@@ -8,7 +8,7 @@
   prepMinutes: 3
   ingredients:
     - { name: lemon juice, amount: 45, unit: ml, note: Just squeezed }
-    - { name: superfine sugar, amount: 4, unit: tsp }
+    - { name: superfine sugar, amount: 2, unit: tbsp }
     - { name: water, amount: 210, unit: ml, note: Cold }
     - { name: ice, unit: to_taste }
     - { name: lemon, amount: 1, unit: slice, note: To garnish, isOptional: true }
@@ -58,7 +58,7 @@
   name: Cherbet
   aliases: [Algerian Lemonade]
   sourceId: traditional
-  tags: [Regional, Floral, Creamy, Holiday, Kid-friendly]
+  tags: [Regional, Floral, Citrus, Holiday, Kid-friendly]
   glass: Tumbler
   servings: 5
   prepMinutes: 70
@@ -80,7 +80,7 @@
   info: During Ramadan, Algerian street stalls sell cherbet in knotted plastic bags, and the citrus town of Boufarik is famous for it. The little bit of milk softens the acid without making it rich.
   illustrationSpec:
     colors: ['#FFFDE8', '#FBF2B4']
-    texture: creamy
+    texture: cloudy
     garnishes: [lemon-wheel, mint]
 
 - id: tunisian-citronnade
@@ -90,7 +90,7 @@
   tags: [Regional, Citrus, Bitter, Make ahead]
   glass: Highball
   servings: 6
-  prepMinutes: 180
+  prepMinutes: 195
   ingredients:
     - { name: lemon, amount: 450, unit: g, note: 'Unwaxed, plus slices to garnish' }
     - { name: sugar, amount: 185, unit: g }
@@ -177,7 +177,7 @@
   tags: [Regional, Fruity, Sparkling, Fall, Kid-friendly]
   glass: Wine glass
   servings: 4
-  prepMinutes: 90
+  prepMinutes: 100
   ingredients:
     - { name: pear, amount: 500, unit: g, note: 'Very ripe Bartlett, plus slices to garnish' }
     - { name: lemon juice, amount: 60, unit: ml }
@@ -187,12 +187,12 @@
     - { name: ice, unit: to_taste }
   steps:
     - Grate the pears with their skins and toss them with the lemon juice.
-    - Cook the sugar in a dry saucepan for 4 minutes, until light amber. Stand back and add the hot water, which will splutter.
+    - Cook the sugar in a dry saucepan for 4 minutes, until light amber. Stand back and add the hot water, which will spit and steam.
     - When the caramel has dissolved, add the pears and simmer, covered, for 8 minutes.
     - Let it drain through a cloth for 10 minutes, press out the rest with a spoon and chill for 60 minutes.
     - Pour over ice, top with the mineral water and add a slice of pear.
   servingTip: Open the feast with it, alongside khinkali and eggplant rolls with walnuts.
-  info: In Georgia, limonati means any fruit soda, and golden pear is the one on nearly every table. The bottled kind tastes of pear drops. Bartlett, also called Williams, is the variety that really has that aroma.
+  info: In Georgia, limonati means any fruit soda, and golden pear is the one on nearly every table. The bottled kind tastes of pear candy. Bartlett, also called Williams, is the variety that really has that aroma.
   illustrationSpec:
     colors: ['#F9E6A2', '#E5B64C']
     texture: clear
@@ -267,7 +267,7 @@
   tags: [Regional, Sour, Spiced, Make ahead]
   glass: Highball
   servings: 4
-  prepMinutes: 190
+  prepMinutes: 200
   ingredients:
     - { name: sumac, amount: 30, unit: g, note: 'Ground, with no added salt' }
     - { name: lemon juice, amount: 45, unit: ml }
@@ -318,7 +318,6 @@
 
 - id: lingonberry-lemonade
   name: Lingonberry Lemonade
-  aliases: [Lingondricka]
   sourceId: original
   tags: [Regional, Berry, Sour, Kid-friendly]
   glass: Tumbler

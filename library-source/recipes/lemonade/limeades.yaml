@@ -34,15 +34,15 @@
   servings: 1
   prepMinutes: 4
   ingredients:
-    - { name: tart cherry juice, amount: 60, unit: ml }
-    - { name: lime, amount: 60, unit: g, note: Cut into wedges }
-    - { name: lemon-lime soda, amount: 240, unit: ml, note: Chilled }
-    - { name: maraschino cherries, amount: 25, unit: g, note: With some of their syrup }
+    - { name: tart cherry juice, amount: 45, unit: ml }
+    - { name: lime, amount: 50, unit: g, note: Cut into wedges }
+    - { name: lemon-lime soda, amount: 180, unit: ml, note: Chilled }
+    - { name: maraschino cherries, amount: 20, unit: g, note: With some of their syrup }
     - { name: crushed ice, unit: to_taste }
   steps:
     - Squeeze the lime wedges into a big glass, and let a couple of them fall in.
     - Add the cherry juice and the syrup from the maraschino cherries.
-    - Fill to the very top with crushed ice, pour in the soda and poke the straw up and down to mix.
+    - Fill three-quarters of the way with crushed ice, pour in the soda and poke the straw up and down to mix.
     - Set the cherries on the ice.
   servingTip: Have it with tater tots, and crunch the pink ice when the drink is gone.
   info: Drive-ins across Oklahoma, Texas and the South build their limeade on soda and soft pellet ice. Tart juice gives this one some real fruit behind the candy flavor.
@@ -116,7 +116,7 @@
 
 - id: papelon-con-limon
   name: Papelón con Limón
-  aliases: [Aguapanela]
+  aliases: [Aguapanela con Limón]
   sourceId: traditional
   tags: [Limeade, Regional, Sweet, Make ahead, Kid-friendly]
   glass: Tumbler
@@ -160,7 +160,7 @@
     - { name: ice, unit: to_taste }
     - { name: lime, amount: 2, unit: slice, note: To garnish, isOptional: true }
   steps:
-    - Put the sugar and water in a jug and pour them back and forth into a second jug until the sugar has vanished.
+    - Put the sugar and water in a pitcher and pour them back and forth between it and a second one until the sugar has vanished.
     - Add the lime juice, black salt and cumin and pour across twice more.
     - Tear the mint into the glasses, add a little ice and fill them. Garnish with the lime slices.
   servingTip: Have it waiting for children coming in from school or cricket.
@@ -272,11 +272,11 @@
     - { name: ice, unit: to_taste }
     - { name: lime, amount: 4, unit: slice, note: To garnish, isOptional: true }
   steps:
-    - Stir the sugar into the water with a big spoon for 3 minutes, until you cannot hear crystals scraping the jug.
-    - Add the ginger and lime juice and let it draw for 10 minutes.
+    - Stir the sugar into the water with a big spoon for 3 minutes, until you cannot hear crystals scraping the pitcher.
+    - Add the ginger and lime juice and let it steep for 10 minutes.
     - Strain over big chunks of ice and put a slice of lime in each jar.
   servingTip: Mix it for Sunday dinner, with brown stew chicken and rice and peas.
-  info: Jamaicans call this lemonade, or just "wash," though it is always made with limes or sour oranges. The island's golden cane sugar gives it a tan color and a light taste of molasses.
+  info: Jamaicans call this lemonade, or just "wash," though it is usually made with limes or sour oranges. The island's golden cane sugar gives it a tan color and a light taste of molasses.
   illustrationSpec:
     colors: ['#EDD79C', '#CFA558']
     texture: cloudy

@@ -105,8 +105,8 @@
     - Put the lemon juice in a cold tumbler and the wedge on its rim.
     - Add the soda water with some force, from a siphon if you have one.
     - Take up the salt on a spoon, plunge it in and stir fast. Drink as the foam rises.
-  servingTip: Knock it back standing up, on a sweltering day or after too large a dinner.
-  info: The ornate kiosks of Catania serve this from morning until long after midnight. There is no sugar and no ice, and the salt makes the lemon seem less sour than it should. Newcomers may want to begin with half of it.
+  servingTip: Knock it back standing up, on a sweltering day or at the end of an evening stroll.
+  info: The ornate kiosks of Catania serve this from morning until long after midnight. There is no sugar and no ice, and the salt takes the edge off the lemon. It is frankly salty, so begin with half the salt if you are new to it.
   illustrationSpec:
     colors: ['#FDFDF0', '#F5F3C6']
     texture: cloudy
@@ -158,7 +158,7 @@
   steps:
     - Slice the cheeks off the lime around its core and squeeze them into a glass over the sugar.
     - Drop in a couple of the squeezed pieces and grind them against the sugar with a spoon for 20 seconds.
-    - Fill to the top with crushed ice, add the soda water and the mint, and leave a long spoon in the glass.
+    - Half fill with crushed ice, add the soda water and the mint, and leave a long spoon in the glass.
   servingTip: Jiggle the spoon between mouthfuls of pho or bánh xèo to bring up more sweetness.
   info: Vietnamese cafés make this with granulated sugar and leave the final stirring to the customer. Cutting around the core gives more juice and keeps the bitter seeds out.
   illustrationSpec:
@@ -274,9 +274,9 @@
   steps:
     - Combine the lemon juice and mineral water in a tumbler and carry it outdoors or to the sink.
     - Plant your feet wide apart and lean forward.
-    - Stir in the baking soda with one quick turn, and start drinking as the foam pours over the rim.
-  servingTip: Make it a backyard dare on a hot afternoon, in shoes that you do not mind splashing.
-  info: Naples' water kiosks call this "open-legs lemonade" after the stance that saves your clothes. The soda cancels some of the acid, so no sugar is needed. Use no more than listed, and do not drink it on a very full stomach or a low-sodium diet.
+    - Stir in the baking soda with one quick turn, and start sipping as the foam pours over the rim.
+  servingTip: Make it in the backyard on a hot afternoon, one glass at a time, in shoes that you do not mind splashing.
+  info: Naples' water kiosks call this "open-legs lemonade" after the stance that saves your clothes. The baking soda cancels some of the acid, so no sugar is needed. Use no more per glass than listed, and do not drink it on a very full stomach or a low-sodium diet.
   illustrationSpec:
     colors: ['#FEFCE6', '#F8F0B2']
     texture: cloudy
@@ -312,7 +312,7 @@
 
 - id: masala-soda
   name: Masala Soda
-  aliases: [Banta, Goli Soda]
+  aliases: [Nimbu Masala Soda]
   sourceId: traditional
   tags: [Sparkling, Spiced, Savory, Regional, Limeade]
   glass: Tumbler

@@ -343,7 +343,7 @@
   tags: [Classic, Citrus, Regional, Make ahead, Kid-friendly]
   glass: Tumbler
   servings: 5
-  prepMinutes: 160
+  prepMinutes: 175
   ingredients:
     - { name: pearl barley, amount: 100, unit: g }
     - { name: lemon, amount: 260, unit: g, note: 'Scrubbed, plus slices to garnish' }

@@ -12,12 +12,12 @@
     - { name: ginger, amount: 60, unit: g, note: Smashed }
     - { name: cloves, amount: 1, unit: tsp }
     - { name: grains of Selim, amount: 2, unit: piece, note: Cracked pods, isOptional: true }
-    - { name: sugar, amount: 100, unit: g }
+    - { name: sugar, amount: 140, unit: g }
     - { name: water, amount: 1900, unit: ml }
     - { name: ice, unit: to_taste }
     - { name: orange, amount: 6, unit: slice, note: To garnish, isOptional: true }
   steps:
-    - Wash the dust from the hibiscus under the cold tap. Peel the pineapple and refrigerate the flesh.
+    - Wash the dust from the hibiscus under cold running water. Peel the pineapple and refrigerate the flesh.
     - Boil the hibiscus and pineapple skin in the water with the ginger, cloves and grains of Selim for 25 minutes.
     - Add the sugar and let the pot cool for 30 minutes.
     - Purée the pineapple flesh, stir it in, and pass everything through a fine sieve or cloth.
@@ -46,9 +46,9 @@
     - { name: lemon, amount: 1, unit: slice, note: To garnish, isOptional: true }
   steps:
     - Upend the unopened sodas once, gently, to wake up the bits of fruit.
-    - Fill a pint glass with ice and wedge the orange slice partway down.
+    - Half fill a pint glass with ice and wedge the orange slice among the cubes.
     - Take a bottle in each hand, pour the orange and lemon sodas together, and put the lemon slice on the rim.
-  servingTip: A bag of cheese and onion crisps, torn open flat on the table, is the customary side.
+  servingTip: A bag of cheese and onion potato chips, torn open flat on the table, is the customary side.
   info: In an Irish pub this means half Club Orange and half Club Lemon. Ask for one in southern Africa and you will get a different drink, made of lemonade, soda water and bitters.
   illustrationSpec:
     colors: ['#FFE27A', '#FDB02F']
@@ -119,7 +119,7 @@
 
 - id: horchata-de-chufa
   name: Horchata de Chufa
-  aliases: [Kunun Aya, Orxata, Tiger Nut Milk]
+  aliases: [Orxata, Tiger Nut Milk]
   sourceId: traditional
   tags: [Regional, Nutty, Creamy, Plant-based, Summer]
   glass: Collins
@@ -137,7 +137,7 @@
     - Dissolve the sugar in the milk and put it in the freezer for 45 minutes, until crystals form around the edge.
     - Stir well, pour and dust with cinnamon if you like.
   servingTip: In Valencia it comes with fartons, long glazed buns made for dunking.
-  info: Tiger nuts are small tubers rather than nuts, and a full day's soaking gets even more milk out of them. Nigerians make the same drink with dates and ginger as kunun aya. It sours fast, so finish it within two days.
+  info: Tiger nuts are small tubers rather than nuts, and a full day's soaking gets even more milk out of them. Nigeria's kunun aya is a close relative, flavored with dates and ginger. It sours fast, so finish it within two days.
   illustrationSpec:
     colors: ['#FAF3E4', '#E9DABF']
     texture: creamy
@@ -202,7 +202,7 @@
   tags: [Regional, Fruity, Holiday, Winter, Make ahead]
   glass: Glass mug
   servings: 6
-  prepMinutes: 290
+  prepMinutes: 305
   ingredients:
     - { name: dried pears, amount: 100, unit: g, note: Smoked if you can find them }
     - { name: dried apples, amount: 80, unit: g }

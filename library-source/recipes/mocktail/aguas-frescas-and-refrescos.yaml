@@ -8,7 +8,7 @@
   prepMinutes: 500
   ingredients:
     - { name: rice, amount: 190, unit: g, note: 'Long-grain white, uncooked' }
-    - { name: cinnamon stick, amount: 1, unit: piece, note: 'The soft Ceylon kind, crumbled' }
+    - { name: cinnamon stick, amount: 6, unit: g, note: 'The soft Ceylon kind, crumbled' }
     - { name: milk, amount: 360, unit: ml }
     - { name: sugar, amount: 120, unit: g }
     - { name: water, amount: 1200, unit: ml }
@@ -21,7 +21,7 @@
     - Strain through a damp cloth into a pitcher. A sieve alone lets chalky grit through.
     - Stir in the sugar, milk, vanilla and remaining water.
     - Stir again just before pouring it over ice, and dust with ground cinnamon.
-  servingTip: Nothing calms a fierce salsa faster, which is why every taqueria has a barrel of it.
+  servingTip: Nothing calms a fierce salsa faster, which is why so many taquerias keep a barrel of it.
   info: Mexico's rice drink tastes like a thin, cold rice pudding. Many cooks use no milk at all, so replace it with more water if you prefer. Keep it refrigerated and drink it within two days.
   illustrationSpec:
     colors: ['#FDF8EE', '#EFE0C8']
@@ -37,7 +37,7 @@
   tags: [Agua fresca, Floral, Sour, Make ahead, Kid-friendly]
   glass: Pitcher
   servings: 6
-  prepMinutes: 90
+  prepMinutes: 100
   ingredients:
     - { name: dried hibiscus, amount: 40, unit: g }
     - { name: sugar, amount: 120, unit: g }
@@ -180,24 +180,25 @@
   tags: [Agua fresca, Creamy, Spiced, Regional, Kid-friendly]
   glass: Highball
   servings: 6
-  prepMinutes: 120
+  prepMinutes: 95
   ingredients:
     - { name: pearl barley, amount: 80, unit: g }
     - { name: evaporated milk, amount: 240, unit: ml }
     - { name: ground cinnamon, amount: 1, unit: tsp }
     - { name: sugar, amount: 110, unit: g }
     - { name: vanilla extract, amount: 2, unit: tsp, note: Alcohol-free }
-    - { name: water, amount: 1320, unit: ml }
+    - { name: water, amount: 1200, unit: ml, note: Cold }
+    - { name: salt, unit: to_taste }
     - { name: ice, unit: to_taste }
     - { name: cinnamon stick, amount: 6, unit: piece, note: To garnish, isOptional: true }
   steps:
-    - Toast the barley in a dry skillet over medium heat for 8 minutes, until tan and smelling of toast.
+    - Stir the barley in a dry skillet over medium heat for 12 minutes, until it is golden brown and a grain crunches easily.
     - Let it cool for 10 minutes, then grind it as fine as flour in a spice mill.
-    - Whisk it into half of the water with the sugar and ground cinnamon, and simmer for 5 minutes, stirring.
-    - Add the remaining water, the evaporated milk and the vanilla. Strain, then chill for 90 minutes.
+    - Blend the powder with the sugar, ground cinnamon, a pinch of salt and half of the water for 1 minute.
+    - Add the remaining water, the evaporated milk and the vanilla. Refrigerate for 60 minutes, then pour through a fine sieve.
     - Whisk again and pour over plenty of ice, with a cinnamon stick for stirring.
   servingTip: Drink it very cold with carne asada tacos or a shrimp tostada.
-  info: In Sinaloa and neighboring Nayarit, street carts sell this where the rest of Mexico would sell horchata. It is toastier and a little fuller. Ready-ground barley from a Mexican grocery saves the first two steps.
+  info: In Sinaloa and neighboring Nayarit, street stalls sell this toastier cousin of horchata. Keep it off the stove once it is mixed, or it thickens into porridge. Toasted barley powder from a Mexican grocery saves the first two steps.
   illustrationSpec:
     colors: ['#F1E1C8', '#D8B88F']
     texture: creamy
@@ -243,7 +244,7 @@
   servings: 1
   prepMinutes: 7
   ingredients:
-    - { name: grapefruit soda, amount: 240, unit: ml, note: Chilled }
+    - { name: grapefruit soda, amount: 180, unit: ml, note: Chilled }
     - { name: lime juice, amount: 30, unit: ml }
     - { name: pineapple, amount: 40, unit: g, note: Diced }
     - { name: orange, amount: 60, unit: g, note: 'Peeled and diced, plus a wedge to garnish' }
@@ -272,7 +273,7 @@
   tags: [Regional, Spiced, Fruity, Make ahead, Kid-friendly]
   glass: Pitcher
   servings: 8
-  prepMinutes: 220
+  prepMinutes: 240
   ingredients:
     - { name: purple corn, amount: 450, unit: g, note: 'Dried, on the cob' }
     - { name: pineapple, amount: 400, unit: g, note: Scrubbed rind and core }
@@ -289,7 +290,7 @@
     - Strain, stir in the sugar and cool for 40 minutes, then refrigerate for 2 hours.
     - Add the lime juice just before serving and watch the purple brighten.
     - Dice the remaining apple finely, scatter it into the pitcher and add the lime slice.
-  servingTip: In Lima it comes by the jug with rotisserie chicken, lomo saltado or ceviche.
+  servingTip: In Lima it comes by the pitcher with rotisserie chicken, lomo saltado or ceviche.
   info: Unlike many Andean chichas, Peru's purple one is not fermented. Most of the color is in the cob, so never use the kernels alone. Without the lime it keeps for four days in the refrigerator.
   illustrationSpec:
     colors: ['#7E2A72', '#430F45']
@@ -361,7 +362,7 @@
   tags: [Regional, Creamy, Sweet, Dessert, Kid-friendly]
   glass: Tumbler
   servings: 5
-  prepMinutes: 170
+  prepMinutes: 180
   ingredients:
     - { name: rice, amount: 120, unit: g, note: White }
     - { name: whole milk, amount: 600, unit: ml, note: Cold }
@@ -406,7 +407,7 @@
   steps:
     - Stir the cornmeal in a dry skillet over medium heat for 10 minutes, until it is the color of peanut butter.
     - Add the cacao nibs, allspice and cloves and toast for 2 minutes more. Spread on a plate to cool for 10 minutes.
-    - Grind with the sugar and cinnamon in a spice mill, as finely as it will go.
+    - Mix in the sugar and cinnamon and grind it in small batches in a spice mill. Sift, and grind again whatever stays in the sieve.
     - Beat the powder into a little of the water, then whisk in the rest until frothy and pour over ice.
   servingTip: Swirl the cup between sips, as Nicaraguans do, and eat a quesillo with it.
   info: Nicaraguans are so attached to toasted corn drinks that they call themselves pinoleros. This one is traditionally drunk from a jícara gourd and is meant to be a little gritty. Milk in place of the water makes it rounder.

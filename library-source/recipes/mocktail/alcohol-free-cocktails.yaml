@@ -7,7 +7,7 @@
   servings: 1
   prepMinutes: 5
   ingredients:
-    - { name: mint, amount: 12, unit: piece, note: 'Leaves, plus a sprig to garnish' }
+    - { name: mint, amount: 3, unit: g, note: 'Leaves, plus a sprig to garnish' }
     - { name: lime juice, amount: 30, unit: ml }
     - { name: soda water, amount: 120, unit: ml, note: Chilled }
     - { name: simple syrup, amount: 22.5, unit: ml }
@@ -226,7 +226,7 @@
     - In the glass, stir the agave syrup and a few more grains of salt into the lime juice and grapefruit juice until dissolved.
     - Fill with ice, lengthen with the mineral water and wedge the grapefruit on the unsalted side.
   servingTip: Fish tacos or carnitas give its bitterness something to cut through.
-  info: Grapefruit, lime and salt carry a Paloma, so it loses little when the tequila goes. Use the most strongly carbonated water you can find, since it has to lift its own volume of juice.
+  info: Grapefruit, lime and salt carry a Paloma, so it loses little when the tequila goes. Use the most strongly carbonated water you can find, since it has to lift its own volume of juice. There is enough grapefruit here to matter if your medicine carries a warning about it.
   illustrationSpec:
     colors: ['#FDD0BD', '#F8957F']
     texture: cloudy
@@ -391,7 +391,7 @@
     - Slowly add the lemon-lime soda and then the soda water, so that the color pales toward the top.
     - Pin the cherry to the lemon wheel and set it on the rim.
   servingTip: Make a tray of them for a mermaid or pirate party, and tell everyone to stir before sipping.
-  info: For all its color, blue curaçao tastes of orange peel. Make sure that the bottle says syrup, since the liqueur looks identical and often sits on the same shelf.
+  info: For all its color, blue curaçao tastes of orange peel. Make sure that the bottle says syrup, since the liqueur has the same name and color.
   illustrationSpec:
     colors: ['#BDEFFA', '#45C2EE', '#1385D6']
     texture: clear
@@ -535,7 +535,7 @@
   servings: 1
   prepMinutes: 30
   ingredients:
-    - { name: mint, amount: 8, unit: piece, note: 'Leaves, plus a bunch of sprigs to garnish' }
+    - { name: mint, amount: 2, unit: g, note: 'Leaves, plus a bunch of sprigs to garnish' }
     - { name: rooibos, amount: 2, unit: tsp }
     - { name: demerara sugar, amount: 2, unit: tsp }
     - { name: hot water, amount: 90, unit: ml }
@@ -624,7 +624,7 @@
   ingredients:
     - { name: red bitter soda, amount: 60, unit: ml, note: Chilled }
     - { name: tart cherry juice, amount: 30, unit: ml }
-    - { name: juniper berries, amount: 6, unit: piece, note: Crushed }
+    - { name: juniper berries, amount: 0.5, unit: tsp, note: Crushed }
     - { name: black tea, amount: 0.5, unit: tsp }
     - { name: hot water, amount: 45, unit: ml }
     - { name: large ice cube, amount: 1, unit: piece }

@@ -199,10 +199,10 @@
   ingredients:
     - { name: orange soda, amount: 120, unit: ml, note: Chilled }
     - { name: lemon-lime soda, amount: 120, unit: ml, note: Chilled }
+    - { name: cucumber, amount: 3, unit: slice }
     - { name: blackcurrant cordial, amount: 10, unit: ml }
     - { name: grenadine, amount: 10, unit: ml }
     - { name: lime juice, amount: 22.5, unit: ml }
-    - { name: cucumber, amount: 3, unit: slice }
     - { name: ice, unit: to_taste }
     - { name: orange, amount: 1, unit: slice, note: To garnish, isOptional: true }
   steps:
@@ -267,7 +267,7 @@
     - Measure the orange juice and pineapple juice into a highball glass.
     - Stir in the grenadine until the yellow has turned an even coral.
     - Fill with ice, stir for 15 seconds to chill and thin it, and perch the orange wedge on the rim.
-  servingTip: With no bubbles to lose, it can wait in a jug in the refrigerator until the birthday cake comes out.
+  servingTip: With no bubbles to lose, it can wait in a pitcher in the refrigerator until the birthday cake comes out.
   info: Four parts of each juice to one of grenadine is the whole formula, and the color is that of the sky just after sunset. It is a good choice for children who dislike fizz.
   illustrationSpec:
     colors: ['#FDA457', '#F2603F']
@@ -297,7 +297,7 @@
     - Shake the juices with the simple syrup, a few grains of salt and ice for 10 seconds.
     - Strain finely into the cold coupe, prickle it with the soda water and float the mint.
   servingTip: Pass it around before a seafood lunch, since it is tart enough to sharpen an appetite.
-  info: An old bar-book standard built on the citrus of its namesake state. The salt should be too faint to taste; its job is to soften the grapefruit's bitterness.
+  info: An old bar-book standard built on the citrus of its namesake state. The salt should be too faint to taste; its job is to soften the grapefruit's bitterness. Tell guests what is in it, since grapefruit does not mix with some prescriptions.
   illustrationSpec:
     colors: ['#FED6A0', '#FBAA6E']
     texture: cloudy
@@ -352,11 +352,11 @@
   steps:
     - Shake the peach nectar, orange juice and lime juice with ice for 8 seconds.
     - Strain into a highball glass packed with fresh ice.
-    - Pour the cranberry juice gently over the back of a spoon so that it bleeds down into the gold, and add the orange slice.
+    - Trickle the cranberry juice down the inside of the glass so that it sinks through the gold, and add the orange slice.
   servingTip: Carry it out to the deck unstirred, while the two colors are still apart.
   info: Peach nectar does the work of the schnapps and adds some welcome body. For a drier drink, follow the bars that use grapefruit juice instead of orange.
   illustrationSpec:
-    colors: ['#E8485A', '#F98B4E', '#FDBB55']
+    colors: ['#FDBB55', '#F98B4E', '#E8485A']
     texture: cloudy
     ice: cubed
     garnishes: [orange-wheel]

@@ -152,7 +152,7 @@
   tags: [Regional, Spiced, After dinner, Winter, Make ahead]
   glass: Tea bowl
   servings: 6
-  prepMinutes: 270
+  prepMinutes: 280
   ingredients:
     - { name: cinnamon stick, amount: 35, unit: g, note: Rinsed }
     - { name: ginger, amount: 60, unit: g, note: Peeled and thinly sliced }

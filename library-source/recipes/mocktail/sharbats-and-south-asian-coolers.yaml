@@ -236,7 +236,7 @@
   steps:
     - Soak the pine nuts and raisins in a little cold water for 30 minutes, until the nuts are white and tender, then drain.
     - Whisk the date syrup into the grape juice, and add the rose water and the measured water.
-    - Pour into tall glasses filled with crushed ice.
+    - Pour into tall glasses half filled with crushed ice.
     - Spoon the pine nuts and raisins over the top.
   servingTip: Provide a long spoon for the nuts, and drink it on a summer evening or at iftar.
   info: In Lebanon and Syria, jallab starts from a bottled syrup of dates and grape molasses that has been smoked with incense. This version lacks only the smoke. If you find the real syrup, dilute it one to five.

@@ -138,7 +138,7 @@
     - Warm the rice vinegar and sugar for 3 minutes, just until clear, and pour them over the fruit.
     - Pound it down with a spoon, close the jar and refrigerate for 9 hours.
     - Strain, pressing firmly on the fruit.
-    - Lengthen each measure with four of soda water, over ice, and garnish with pineapple and mint.
+    - Top one part shrub with four parts soda water over ice, and garnish with pineapple and mint.
   servingTip: Drink it with pork belly buns, and chop the strained fruit into a salsa.
   info: Rice vinegar is the gentlest of the vinegars, so this is a good first shrub for a skeptic. It takes after the fruit drinking vinegars of Taiwan. Store it in the refrigerator for up to a month.
   illustrationSpec:
@@ -154,7 +154,7 @@
   tags: [Shrub, Fruity, After dinner, Make ahead]
   glass: Wine glass
   servings: 10
-  prepMinutes: 170
+  prepMinutes: 195
   ingredients:
     - { name: cherries, amount: 450, unit: g, note: 'Dark and pitted, plus whole ones to garnish' }
     - { name: vanilla bean, amount: 1, unit: piece, note: Split }
@@ -165,7 +165,7 @@
   steps:
     - Heat the oven to 200°C (400°F) and mix the cherries, sugar and vanilla bean in a snug baking dish.
     - Roast for 25 minutes, stirring halfway, until the fruit slumps and the juice bubbles at the edges.
-    - Once the dish is only warm, add the vinegar, mash well and leave covered for 2 hours.
+    - Let the dish cool for 30 minutes, then add the vinegar, mash well and leave covered for 2 hours.
     - Strain into a bottle, scraping the vanilla seeds in as well.
     - Pour one part over ice with four parts soda water, and hang a cherry on the glass.
   servingTip: Dark and winey, it can stand in for a glass of red with duck or a chocolate tart.
@@ -230,7 +230,7 @@
     - Grate the cucumber into glasses, add ice, and fill with one part syrup to six parts cold water.
     - Stir well and add fresh mint.
   servingTip: Give everyone a spoon for the cucumber, and put out a saucer of the neat syrup for dipping romaine leaves, as Iranians do.
-  info: One of Iran's oldest drinks, its name joins the words for vinegar and honey, though sugar is now more usual. The syrup lasts for months in the refrigerator.
+  info: This is one of Iran's oldest drinks, and its name joins the words for vinegar and honey, though sugar is now more usual. The syrup lasts for months in the refrigerator.
   illustrationSpec:
     colors: ['#F0F6D4', '#D3E5A0']
     texture: clear

@@ -145,7 +145,7 @@
   servings: 1
   prepMinutes: 3
   ingredients:
-    - { name: cola, amount: 300, unit: ml, note: 'Diet or regular, chilled' }
+    - { name: cola, amount: 240, unit: ml, note: 'Diet or regular, chilled' }
     - { name: cream of coconut, amount: 15, unit: ml }
     - { name: lime juice, amount: 10, unit: ml }
     - { name: half-and-half, amount: 30, unit: ml }
@@ -153,10 +153,10 @@
     - { name: lime, amount: 1, unit: piece, note: 'Wedge, to garnish', isOptional: true }
   steps:
     - Beat the cream of coconut and half-and-half together with a fork to make a coconut creamer.
-    - Fill a big glass with ice, add the lime juice and pour in the cola.
+    - Fill a pint glass two-thirds of the way with ice, add the lime juice and pour in the cola.
     - When the fizz settles, stream the creamer over the top and add the lime wedge.
   servingTip: Stir with the straw and drink it within a quarter of an hour, before the cola starts to split the cream.
-  info: Drive-through soda shops made this a habit in Utah, where many people drink neither coffee nor alcohol. Diet cola with coconut and lime is the order that most of them are known for.
+  info: Drive-through soda shops made this a habit in Utah, where many people drink neither coffee nor alcohol. The best-known order is diet cola with coconut and lime.
   illustrationSpec:
     colors: ['#EED9BF', '#A8703F', '#4A2313']
     texture: creamy
@@ -228,7 +228,7 @@
     - { name: ice, unit: to_taste, isOptional: true }
   steps:
     - Squeeze the lemon slice lightly into a pint glass and drop it in, with a little ice if you want it.
-    - Pour in the orange soda, which foams less, first.
+    - Pour in the orange soda first, since it foams less.
     - Follow with the cola and wait for the two to settle into an even, cloudy brown.
   servingTip: Have it with currywurst and fries, or a slab of Leberkäse in a roll.
   info: The name is Bavarian for a buddy, and although it is a brewery's trademark, people use it for any cola and orange mix. European orange soda is tarter than American, so use more lemon with the latter.
@@ -385,7 +385,7 @@
   servings: 8
   prepMinutes: 105
   ingredients:
-    - { name: orange, amount: 260, unit: g, note: Scrubbed }
+    - { name: orange, amount: 260, unit: g, note: 'Scrubbed, for the zest only' }
     - { name: lime, amount: 130, unit: g, note: Scrubbed }
     - { name: cinnamon stick, amount: 1, unit: piece, note: Broken }
     - { name: lemon, amount: 100, unit: g, note: 'Scrubbed, plus slices to garnish' }

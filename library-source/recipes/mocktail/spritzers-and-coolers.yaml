@@ -35,7 +35,7 @@
   prepMinutes: 55
   ingredients:
     - { name: cranberries, amount: 200, unit: g, note: 'Fresh or frozen, plus a few to garnish' }
-    - { name: rosemary, amount: 2, unit: piece, note: 'Sprigs, plus more to garnish' }
+    - { name: rosemary, amount: 4, unit: g, note: 'Sprigs, plus more to garnish' }
     - { name: soda water, amount: 600, unit: ml, note: Chilled }
     - { name: orange juice, amount: 60, unit: ml }
     - { name: sugar, amount: 90, unit: g }
@@ -147,7 +147,7 @@
   prepMinutes: 6
   ingredients:
     - { name: blackberries, amount: 70, unit: g, note: Plus more to garnish }
-    - { name: sage, amount: 3, unit: piece, note: 'Leaves, plus a sprig to garnish' }
+    - { name: sage, amount: 1, unit: g, note: 'Leaves, plus a sprig to garnish' }
     - { name: lemon, amount: 45, unit: g, note: Cut into wedges }
     - { name: maple syrup, amount: 15, unit: ml }
     - { name: soda water, amount: 60, unit: ml, note: Chilled }
@@ -234,7 +234,7 @@
   prepMinutes: 10
   ingredients:
     - { name: pear nectar, amount: 90, unit: ml, note: Chilled }
-    - { name: thyme, amount: 3, unit: piece, note: 'Sprigs, plus more to garnish' }
+    - { name: thyme, amount: 0.5, unit: tsp, note: 'Leaves, plus a sprig to garnish' }
     - { name: lemon juice, amount: 15, unit: ml }
     - { name: honey, amount: 1, unit: tsp }
     - { name: hot water, amount: 22.5, unit: ml }
@@ -242,7 +242,7 @@
     - { name: ice, unit: to_taste }
     - { name: pear, amount: 1, unit: slice, note: To garnish, isOptional: true }
   steps:
-    - Crumple the thyme into a cup, add the honey and hot water, and cover with a saucer for 5 minutes.
+    - Rub the thyme leaves between your fingers into a cup, add the honey and hot water, and cover with a saucer for 5 minutes.
     - Strain into a tumbler and mix in the pear nectar and lemon juice.
     - Add ice, then fold in the soda water, scooping from the bottom where the heavy nectar sits.
     - Stand the pear slice and a fresh sprig of thyme in the glass.
@@ -274,7 +274,7 @@
     - Pour that juice and the apple cider into a lined copper mug filled with ice, and top with the ginger beer.
     - Grate a little of the cinnamon stick over the surface, then stand it in the mug with the apple fanned beside it.
   servingTip: It is made for those warm October afternoons when mulled cider would be too much.
-  info: Cider here means the fresh, unfiltered American kind, which has enough body to stand up to ginger beer. Elsewhere, buy the cloudiest apple juice on the shelf.
+  info: Cider here means the fresh, unfiltered American kind, which has enough body to stand up to ginger beer. Elsewhere, buy the cloudiest apple juice on the shelf. Farm stands sometimes sell cider raw, so choose a pasteurized one for children or in pregnancy.
   illustrationSpec:
     colors: ['#EFC87E', '#D39640']
     texture: cloudy
@@ -291,7 +291,7 @@
   prepMinutes: 8
   ingredients:
     - { name: yuzu juice, amount: 15, unit: ml }
-    - { name: shiso, amount: 3, unit: piece, note: 'Green leaves, plus another to garnish' }
+    - { name: shiso, amount: 2, unit: g, note: 'Green leaves, plus another to garnish' }
     - { name: soda water, amount: 180, unit: ml, note: Very cold }
     - { name: simple syrup, amount: 15, unit: ml }
     - { name: ice, unit: to_taste }

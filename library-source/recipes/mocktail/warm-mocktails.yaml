@@ -46,10 +46,10 @@
     - { name: apple, amount: 2, unit: slice, note: To garnish, isOptional: true }
   steps:
     - Mash the butter with the brown sugar, cinnamon and a grating of nutmeg, and divide the paste between warm mugs.
-    - Heat the apple cider for about 5 minutes, to 80°C (175°F), when it steams freely. Add the lemon juice.
+    - Heat the apple cider for about 5 minutes, to 70°C (160°F), when it begins to steam. Add the lemon juice.
     - Pour a splash onto the paste and beat with a fork until it is melted and creamy.
     - Fill with the rest of the cider, still beating, and add an apple slice.
-  servingTip: Drink it piping hot with a cider doughnut, before the butter has time to gather on top.
+  servingTip: Drink it with a cider doughnut before the butter gathers on top, but let a child's mug cool first and stir it again.
   info: Think of it as apple pie in a mug, crust included. The spiced butter freezes well, so roll a larger batch into a log and slice off a coin whenever you need one.
   illustrationSpec:
     colors: ['#E8B35F', '#BD752A']
@@ -67,7 +67,7 @@
   tags: [Hot, Berry, Winter, Kid-friendly]
   glass: Glass mug
   servings: 1
-  prepMinutes: 7
+  prepMinutes: 10
   ingredients:
     - { name: blackcurrant cordial, amount: 45, unit: ml }
     - { name: lemon juice, amount: 10, unit: ml }
@@ -76,9 +76,9 @@
     - { name: hot water, amount: 210, unit: ml }
   steps:
     - Put the star anise and orange slice in a mug and pour on the water straight from the kettle.
-    - Cover for 5 minutes, which both draws out the spice and brings it down to drinking heat.
-    - Press the orange once with a spoon, then stir in the blackcurrant cordial and lemon juice.
-  servingTip: Fill a vacuum flask for sledding or skating, taking out the orange and anise so that they do not turn it bitter.
+    - Cover for 5 minutes to draw out the spice.
+    - Press the orange once with a spoon, then stir in the blackcurrant cordial and lemon juice. It is still too hot for a child, so let theirs cool until just warm.
+  servingTip: Fill a thermos for sledding or skating, taking out the orange and anise so that they do not turn it bitter.
   info: Hot blackcurrant is a childhood comfort in Britain and the standard ski-trail drink in Finland. Heat makes cordial taste sweeter, which is why it needs the lemon.
   illustrationSpec:
     colors: ['#97275C', '#530E38']
@@ -152,7 +152,7 @@
   servings: 4
   prepMinutes: 105
   ingredients:
-    - { name: purple corn flour, amount: 100, unit: g }
+    - { name: purple corn flour, amount: 80, unit: g }
     - { name: cinnamon stick, amount: 2, unit: piece }
     - { name: orange, amount: 2, unit: piece, note: 'Strips of peel, plus more to garnish' }
     - { name: cloves, amount: 3, unit: piece }
@@ -161,10 +161,10 @@
     - { name: water, amount: 1320, unit: ml }
   steps:
     - Stir the purple corn flour into a third of the water and let it soak for 60 minutes.
-    - Boil the remaining water with the cinnamon, cloves and orange peel for 10 minutes.
+    - Boil the remaining water with the cinnamon, cloves and orange peel, covered, for 10 minutes, then lift out the spices and peel.
     - Pour in the soaked flour, stirring constantly, and simmer on low for 25 minutes, until glossy. It sputters, so use a long spoon.
-    - Add the sugar and lime juice and fish out the spices and peel.
-    - Serve in heatproof glasses with a fresh twist of orange.
+    - Stir in the sugar and then the lime juice, which brightens the purple.
+    - Serve in heatproof glasses with a fresh twist of orange. Sip with care, as it stays scalding under the surface.
   servingTip: Have it at dawn, as in the markets of Oruro and La Paz, with a fried cheese pastel dusted with sugar.
   info: Bolivia's highland breakfast is thick, fruity and as purple as grape jelly. Vendors often pour it side by side with white corn api, so that the two marble in the glass.
   illustrationSpec:
