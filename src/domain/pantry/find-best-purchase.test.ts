@@ -32,9 +32,15 @@ test('prefers a syrup to a source that no recipe names', () => {
 });
 
 test('counts the drinks that a purchase makes as a kind and as a substitute', () => {
-  const { bestPurchase } = matchDrinks([], [['whiskey'], ['bourbon'], ['rye'], ['gin'], ['gin']]);
+  const { bestPurchase } = matchDrinks([], [['whiskey'], ['bourbon'], ['bourbon'], ['rye']]);
 
-  expect(bestPurchase).toMatchObject({ ingredientId: 'bourbon', recipeCount: 3 });
+  expect(bestPurchase).toMatchObject({ ingredientId: 'bourbon', recipeCount: 4 });
+});
+
+test('counts the drinks in which a purchase replaces a more specific kind', () => {
+  const { bestPurchase } = matchDrinks([], [['mint'], ['gin'], ['London dry gin']]);
+
+  expect(bestPurchase).toMatchObject({ ingredientId: 'gin', recipeCount: 2 });
 });
 
 test('prefers a common ingredient to a rare kind of it', () => {

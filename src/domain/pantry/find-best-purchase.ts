@@ -47,20 +47,33 @@ function groupByMissingIds(matches: readonly PantryMatch[]): MatchGroup[] {
   return [...groups.values()];
 }
 
-/** Counts the matches of `group` that each ingredient completes, directly or as a substitute. */
-function countCompletedMatches(
+/** Returns each unavailable substitute for `missingId`, with the purchases that would supply it. */
+function listSubstitutes(
   { index, stock }: PurchaseContext,
-  group: MatchGroup,
-): Map<string, number> {
-  const matchCounts = new Map(group.purchaseIds.map((id) => [id, group.matches.length]));
-  const [missingId] = group.missingIds;
+  missingId: string,
+): { id: string; purchaseIds: readonly string[] }[] {
+  const { substituteIds = [], parentId } = index.catalog.ingredientsById.get(missingId) ?? {};
+  const substitutes = substituteIds
+    .filter((id) => !stock.availableIds.has(id))
+    .map(stock.getShortage);
+  if (parentId === undefined || stock.availableIds.has(parentId)) {
+    return substitutes;
+  }
+  // A parent substitutes only when it is itself in the pantry.
+  return [...substitutes, { id: parentId, purchaseIds: [parentId] }];
+}
+
+/** Counts the matches of `group` that each ingredient completes, directly or as a substitute. */
+function countCompletedMatches(context: PurchaseContext, group: MatchGroup): Map<string, number> {
+  const matchCounts = new Map<string, number>();
+  group.purchaseIds.forEach((id) => matchCounts.set(id, group.matches.length));
+  const missingId = group.missingIds[0];
   if (missingId === undefined || group.missingIds.length > 1) {
     return matchCounts;
   }
-  const substituteIds = index.catalog.ingredientsById.get(missingId)?.substituteIds ?? [];
-  for (const substituteId of substituteIds.filter((id) => !stock.availableIds.has(id))) {
-    const matchCount = group.matches.filter((match) => canSubstitute(match, substituteId)).length;
-    for (const id of stock.getShortage(substituteId).purchaseIds) {
+  for (const substitute of listSubstitutes(context, missingId)) {
+    const matchCount = group.matches.filter((match) => canSubstitute(match, substitute.id)).length;
+    for (const id of substitute.purchaseIds) {
       matchCounts.set(id, Math.max(matchCount, matchCounts.get(id) ?? 0));
     }
   }

@@ -48,7 +48,7 @@ function addMissingIngredient(match: PantryMatch, { id, purchaseIds }: Shortage)
     match.missingIds = [id];
     match.purchaseIds = purchaseIds;
   } else if (!match.missingIds.includes(id)) {
-    match.missingIds = [...match.missingIds, id];
+    match.missingIds = match.missingIds.concat(id);
     match.purchaseIds = match.purchaseIds.filter((purchaseId) => purchaseIds.includes(purchaseId));
   }
   return match.purchaseIds.length > 0;

@@ -34,6 +34,9 @@ function listPurchaseIds(
   id: string,
 ): string[] {
   const { ingredientsById, childrenByParentId } = index.catalog;
+  if (!childrenByParentId.has(id) && ingredientsById.get(id)?.madeFromIds.length === 0) {
+    return [id];
+  }
   // Iteration over a Set also visits the ids that are added during the loop, once each.
   const purchaseIds = new Set([id]);
   for (const purchaseId of purchaseIds) {
