@@ -1,6 +1,7 @@
 import {
   findIngredient,
   isWaterOrIce,
+  resolveIngredientId,
   type IngredientCatalog,
 } from '@domain/ingredients/ingredient-catalog';
 import { capitalize } from '@domain/text/capitalize';
@@ -25,7 +26,7 @@ export function formatInlineName(catalog: IngredientCatalog, name: string): stri
 /** Returns the defining ingredients of `recipe`: "White rum, lime juice, mint". */
 export function summarizeIngredients(recipe: RecipeContent, catalog: IngredientCatalog): string {
   const definingLines = recipe.ingredients.filter(
-    (line) => !line.isOptional && !isWaterOrIce(findIngredient(catalog, line.name)),
+    (line) => !line.isOptional && !isWaterOrIce(catalog, resolveIngredientId(catalog, line.name)),
   );
   const names = (definingLines.length > 0 ? definingLines : recipe.ingredients)
     .slice(0, SUMMARY_NAME_COUNT)

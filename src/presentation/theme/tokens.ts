@@ -7,7 +7,7 @@ export const SIZES = {
   touchTarget: 44,
   field: 48,
   button: 52,
-  header: 60,
+  header: 64,
   thumbnail: 64,
   floatingButtonClearance: 88,
   maxDialogWidth: 400,

@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.xl,
   },
   text: { gap: SPACING.sm, paddingVertical: SPACING.sm },
   centered: { textAlign: 'center' },

@@ -84,7 +84,12 @@ export function StackHeader({ title, isTask = false, children }: StackHeaderProp
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', pointerEvents: 'box-none' },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingBottom: SPACING.md,
+    pointerEvents: 'box-none',
+  },
   title: { flex: 1 },
   tabTitle: { paddingVertical: SPACING.xs },
   stackTitle: { marginLeft: SPACING.xs },

@@ -8,7 +8,6 @@ import { Button } from '@presentation/components/base/button';
 import { CardList } from '@presentation/components/base/card';
 import { EmptyState } from '@presentation/components/base/empty-state';
 import { MenuRow } from '@presentation/components/base/menu-row';
-import { SectionHeader } from '@presentation/components/base/section-header';
 import { TabHeader } from '@presentation/components/layout/headers';
 import { PageScrollView } from '@presentation/components/layout/page-scroll-view';
 import { Screen } from '@presentation/components/layout/screen';
@@ -46,7 +45,6 @@ export function BrowseScreen(): ReactNode {
             <RandomDrink recipes={library.recipes} />
           </>
         )}
-        <SectionHeader title="Your kitchen" />
         <CardList>
           <MenuRow
             hasChevron

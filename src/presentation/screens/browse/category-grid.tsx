@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.md,
     borderRadius: RADII.tile,
   },
-  image: { width: '88%', aspectRatio: 1, marginTop: SPACING.xs },
+  image: { width: '84%', aspectRatio: 1, marginTop: SPACING.xs },
 });

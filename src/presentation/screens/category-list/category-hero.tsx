@@ -12,7 +12,7 @@ import { CATEGORY_COLORS } from '@presentation/theme/colors';
 import { RADII, SPACING } from '@presentation/theme/tokens';
 import { usePageLayout } from '@presentation/theme/use-page-layout';
 
-export const CATEGORY_HERO_HEIGHT = 156;
+const HERO_HEIGHT = 156;
 
 interface CategoryHeroProps {
   category: CategoryId;
@@ -23,14 +23,14 @@ export function CategoryHero({ category, recipeCount }: CategoryHeroProps): Reac
   const insets = useSafeAreaInsets();
   const { pageMargin, contentWidth, hasLargeText } = usePageLayout();
   const labelStyle = { color: CATEGORY_COLORS[category].label };
-  const imageSize = Math.min(CATEGORY_HERO_HEIGHT - SPACING.sm, contentWidth * 0.42);
+  const imageSize = Math.min(HERO_HEIGHT - SPACING.sm, contentWidth * 0.42);
   return (
     <CategoryGradient
       category={category}
       style={[
         styles.hero,
         {
-          minHeight: insets.top + CATEGORY_HERO_HEIGHT,
+          minHeight: insets.top + HERO_HEIGHT,
           marginHorizontal: -pageMargin,
           paddingHorizontal: pageMargin,
         },

@@ -21,13 +21,15 @@ import { SortChip } from '@presentation/components/overlays/option-chips';
 import { RecipeRow } from '@presentation/components/recipes/recipe-row';
 import { RecipeFootnote } from '@presentation/components/recipes/recipe-summary';
 import { useAppState } from '@presentation/hooks/use-app';
-import { useScrolledPast } from '@presentation/hooks/use-scrolled-past';
 import type { ScreenProps } from '@presentation/navigation/routes';
 import { CATEGORY_COLORS } from '@presentation/theme/colors';
 import { SIZES, SPACING } from '@presentation/theme/tokens';
 
-import { CATEGORY_HERO_HEIGHT, CategoryHero } from './category-hero';
+import { CategoryHero } from './category-hero';
 import { LetterPicker } from './letter-picker';
+
+/** The scroll offset at which the hero's title reaches the back button. */
+const COLLAPSE_OFFSET = 32;
 
 const SORT_OPTIONS: readonly Option<CategorySortOrder>[] = [
   { value: 'name', label: 'A–Z' },
@@ -40,7 +42,7 @@ export function CategoryListScreen({ route }: ScreenProps<'CategoryList'>): Reac
   const recipeIndex = useAppState((state) => state.recipeIndex);
   const [sortOrder, setSortOrder] = useState<CategorySortOrder>('name');
   const [chosenTag, setChosenTag] = useState<string | null>(null);
-  const [isCollapsed, handleScroll] = useScrolledPast(CATEGORY_HERO_HEIGHT / 4);
+  const [isCollapsed, setIsCollapsed] = useState(false);
   const listRef = useRef<FlashListRef<IndexEntry>>(null);
 
   const categoryEntries = listCategoryEntries(recipeIndex, category);
@@ -76,7 +78,9 @@ export function CategoryListScreen({ route }: ScreenProps<'CategoryList'>): Reac
             footnote={<RecipeFootnote recipe={recipe} hasCategory={false} />}
           />
         )}
-        onScroll={handleScroll}
+        onScroll={({ nativeEvent }) =>
+          setIsCollapsed(nativeEvent.contentOffset.y > COLLAPSE_OFFSET)
+        }
         ListHeaderComponentStyle={styles.header}
         ListHeaderComponent={
           <>

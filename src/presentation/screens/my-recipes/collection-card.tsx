@@ -63,6 +63,6 @@ const useStyles = createThemedStyles((colors) => ({
   coverRow: { flexDirection: 'row', gap: SPACING.xs },
   tile: { flex: 1, aspectRatio: 1, borderRadius: RADII.field, backgroundColor: colors.background },
   thumbnail: { width: '100%' },
-  text: { gap: 2, padding: SPACING.xs },
+  text: { flexGrow: 1, justifyContent: 'space-between', gap: 2, padding: SPACING.xs },
   menu: { position: 'absolute', right: 0, bottom: 0 },
 }));

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getRecipePhotos, isPersonalRecipe, type Recipe } from '@domain/recipes/recipe';
@@ -13,7 +13,6 @@ import { Screen } from '@presentation/components/layout/screen';
 import { FavoriteButton } from '@presentation/components/recipes/favorite-button';
 import { MissingRecipe } from '@presentation/components/recipes/missing-recipe';
 import { useRecipe } from '@presentation/hooks/use-recipe';
-import { useScrolledPast } from '@presentation/hooks/use-scrolled-past';
 import type { ScreenProps } from '@presentation/navigation/routes';
 import { CATEGORY_COLORS } from '@presentation/theme/colors';
 import { createThemedStyles } from '@presentation/theme/theme';
@@ -28,6 +27,7 @@ import { RecipeNotes } from './recipe-notes';
 import { RecipeOverview } from './recipe-overview';
 import { SimilarDrinks } from './similar-drinks';
 import { StepSection } from './step-section';
+import { useHeroScroll } from './use-hero-scroll';
 import { usePdfExport } from './use-pdf-export';
 
 const HERO_HEIGHT_FRACTION = 0.36;
@@ -38,9 +38,9 @@ function RecipeDetail({ recipe }: { recipe: Recipe }): ReactNode {
   const insets = useSafeAreaInsets();
   const { pageMargin } = usePageLayout();
   const heroHeight = Math.round(useWindowDimensions().height * HERO_HEIGHT_FRACTION);
-  const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollOffset = useScrollOffset(scrollViewRef);
-  const [isCollapsed, handleScroll] = useScrolledPast(heroHeight - RADII.sheet - SIZES.header);
+  const { scrollOffset, isCollapsed, handleScroll } = useHeroScroll(
+    heroHeight - RADII.sheet - SIZES.header,
+  );
   const [servings, setServings] = useState(recipe.servings);
   const { isExporting, exportPdf } = usePdfExport(recipe, servings);
   const hasPhotos = getRecipePhotos(recipe).length > 0;
@@ -60,7 +60,7 @@ function RecipeDetail({ recipe }: { recipe: Recipe }): ReactNode {
           <BuiltInRecipeMenu recipe={recipe} servings={servings} />
         )}
       </CollapsingHeader>
-      <Animated.ScrollView ref={scrollViewRef} onScroll={handleScroll} scrollEventThrottle={16}>
+      <Animated.ScrollView onScroll={handleScroll} scrollEventThrottle={16}>
         <RecipeHero recipe={recipe} height={insets.top + heroHeight} scrollOffset={scrollOffset} />
         <View style={[styles.content, { paddingHorizontal: pageMargin }]}>
           <RecipeOverview recipe={recipe} />

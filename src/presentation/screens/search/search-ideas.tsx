@@ -47,10 +47,13 @@ interface IdeaCardProps {
 function IdeaCard({ recipeId, input, onSearch }: IdeaCardProps): ReactNode {
   const recipe = useRecipe(recipeId);
   const { hasLargeText } = usePageLayout();
+  if (recipe === undefined) {
+    return null;
+  }
   return (
     <Card style={hasLargeText ? styles.fullWidthCard : styles.card}>
       <Touchable onPress={() => onSearch(input)} style={styles.content}>
-        {recipe !== undefined && <RecipeThumbnail recipe={recipe} style={styles.thumbnail} />}
+        <RecipeThumbnail recipe={recipe} style={styles.thumbnail} />
         <Text variant="label" style={styles.label}>
           {capitalize(formatSearchInput(input))}
         </Text>

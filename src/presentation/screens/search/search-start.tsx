@@ -21,6 +21,7 @@ interface SearchStartProps {
 export function SearchStart({ mode, onSearch }: SearchStartProps): ReactNode {
   const app = useApp();
   const recentSearches = useAppState((state) => state.settings.recentSearches);
+  const hasLibrary = useAppState((state) => state.library !== null);
   return (
     <PageScrollView>
       {recentSearches.length > 0 && (
@@ -47,7 +48,7 @@ export function SearchStart({ mode, onSearch }: SearchStartProps): ReactNode {
           </CardList>
         </>
       )}
-      <SearchIdeas mode={mode} onSearch={onSearch} />
+      {hasLibrary && <SearchIdeas mode={mode} onSearch={onSearch} />}
     </PageScrollView>
   );
 }

@@ -1,0 +1,105 @@
+import { expect } from '@playwright/test';
+
+import {
+  captureState,
+  chooseOption,
+  expectText,
+  getByRole,
+  openRecipe,
+  pressButton,
+  test,
+  toggleCheckbox,
+} from './support/preview';
+
+test('Browse reaches the shopping list below the categories', async ({ page }) => {
+  await expectText(page, 'Random drink');
+  await captureState(page, 'browse');
+
+  await getByRole(page, 'button', /^Shopping list/).scrollIntoViewIfNeeded();
+
+  await expect(getByRole(page, 'button', /^Shopping list/)).toBeInViewport();
+  await captureState(page, 'browse-scrolled');
+});
+
+test('a category list jumps to a letter and keeps that position', async ({ page }) => {
+  await pressButton(page, /^Cocktails,/);
+  await captureState(page, 'category-list');
+  await pressButton(page, 'Jump to a letter');
+  await captureState(page, 'category-list-letter-sheet');
+  await pressButton(page, 'N');
+  await captureState(page, 'category-list-scrolled');
+
+  await pressButton(page, /^Negroni Gin/);
+  await pressButton(page, 'Back');
+
+  await expect(getByRole(page, 'checkbox', 'Favorite Negroni')).toBeInViewport();
+});
+
+test('a category list sorts by prep time', async ({ page }) => {
+  await pressButton(page, /^Milkshakes,/);
+  await pressButton(page, 'Sort by: A–Z');
+  await captureState(page, 'category-list-sort-sheet');
+
+  await chooseOption(page, 'Prep time');
+
+  await expect(getByRole(page, 'button', 'Sort by: Prep time')).toBeVisible();
+  await captureState(page, 'category-list-sorted');
+});
+
+test('Recipe Detail scales its amounts', async ({ page }) => {
+  await openRecipe(page, 'Mojito');
+  await captureState(page, 'recipe-detail');
+
+  await pressButton(page, 'More servings');
+  await pressButton(page, 'More servings');
+  await toggleCheckbox(page, /^White rum/);
+  await getByRole(page, 'heading', /^Steps/).scrollIntoViewIfNeeded();
+
+  await expectText(page, '135 ml');
+  await captureState(page, 'recipe-detail-scaled');
+});
+
+test('Recipe Detail duplicates a built-in recipe', async ({ page }) => {
+  await openRecipe(page, 'Cappuccino');
+  await captureState(page, 'recipe-detail-non-alcoholic');
+  await getByRole(page, 'heading', 'Similar drinks').scrollIntoViewIfNeeded();
+  await captureState(page, 'recipe-detail-end');
+  await pressButton(page, 'More actions');
+  await captureState(page, 'recipe-detail-action-sheet');
+
+  await pressButton(page, 'Duplicate to My Recipes');
+
+  await expectText(page, 'Coffee · My recipe');
+  await captureState(page, 'recipe-detail-duplicated');
+});
+
+test('the ingredient sheet searches for its ingredient', async ({ page }) => {
+  await openRecipe(page, 'French 75');
+  await pressButton(page, 'About Simple syrup');
+  await captureState(page, 'recipe-detail-ingredient-sheet');
+
+  await pressButton(page, 'Find drinks with simple syrup');
+
+  await expect(getByRole(page, 'button', 'Remove simple syrup')).toBeVisible();
+});
+
+test('Export PDF opens the recipe card', async ({ page }) => {
+  await openRecipe(page, 'Piña Colada');
+  const popup = page.waitForEvent('popup');
+
+  await pressButton(page, 'Export PDF');
+
+  await expect(getByRole(await popup, 'heading', 'Piña Colada')).toBeVisible();
+});
+
+test('a failed PDF export offers Retry', async ({ page }) => {
+  await openRecipe(page, 'Piña Colada');
+  await page.evaluate(() => {
+    window.open = () => null;
+  });
+
+  await pressButton(page, 'Export PDF');
+
+  await expect(getByRole(page, 'button', 'Retry')).toBeVisible();
+  await captureState(page, 'recipe-detail-pdf-error');
+});
