@@ -32,7 +32,7 @@
     - { name: green apple, amount: 130, unit: g }
     - { name: lemon juice, amount: 1, unit: tsp }
   steps:
-    - Wash, quarter and core the sweet and green apples, leaving the skins on. Keep a slice for the glass.
+    - Wash, quarter and core the sweet apples and green apples, leaving the skins on. Keep a slice for the glass.
     - Toss the quarters with the lemon juice to slow their browning, and feed them through a juicer.
     - Let the juice stand for 2 minutes, until the froth gathers into a cap.
     - Hold the froth back with a spoon as you pour, and garnish with the slice.
@@ -73,7 +73,7 @@
   servings: 2
   prepMinutes: 10
   ingredients:
-    - { name: pineapple, amount: 450, unit: g, note: 'Ripe, peeled' }
+    - { name: pineapple, amount: 450, unit: g, note: 'Ripe and peeled, plus wedges to garnish' }
     - { name: mint, amount: 5, unit: g, note: 'Leaves, plus sprigs to garnish' }
     - { name: water, amount: 240, unit: ml, note: Very cold }
     - { name: sugar, amount: 2, unit: tsp, isOptional: true }
@@ -82,7 +82,7 @@
     - Cut the pineapple into chunks, core included, and blend it with the water for 1 minute.
     - Taste and add the sugar if it is sharp, then drop in the mint leaves and pulse until they are small flecks.
     - Strain through a coarse sieve over ice, letting some of the pale foam follow.
-    - Plant a mint sprig in each glass.
+    - Plant a mint sprig in each glass and notch a pineapple wedge onto the rim.
   servingTip: Serve it with warm pão de queijo, as a juice bar in Rio would.
   info: Abacaxi com hortelã is on nearly every juice menu in Brazil. A pineapple gets no sweeter after picking, so buy one that already smells ripe at its base.
   illustrationSpec:
@@ -176,11 +176,11 @@
     - { name: maple syrup, amount: 2, unit: tsp, isOptional: true }
     - { name: ice, unit: to_taste }
   steps:
-    - Rinse the cranberries and discard any soft ones. Core the apples and cut them into wedges.
+    - Rinse the cranberries and discard any soft ones. Core the apples and cut them into wedges, saving a thin slice for each glass.
     - With the juicer off, load most of the berries and cap them with apple so that they cannot bounce out, then switch it on.
     - Juice the remaining apples, stir, and add the maple syrup if it makes you pucker.
-    - Pour over ice and float the last few berries on top.
-  servingTip: Pour it the day after Thanksgiving, with a turkey sandwich and the leftover berries put to use.
+    - Pour over ice, float the last few berries on top and add the apple slices.
+  servingTip: Make it with the berries left over from Thanksgiving, and have it with a turkey sandwich.
   info: Raw cranberries are far too sour to juice alone, and sweet apples do the job that sugar does in the bottled kind. The result is drier and a brighter pink.
   illustrationSpec:
     colors: ['#F0626B', '#CB2744']

@@ -115,7 +115,7 @@
   ingredients:
     - { name: orange, amount: 250, unit: g }
     - { name: grapefruit, amount: 200, unit: g }
-    - { name: rosemary, amount: 2, unit: piece, note: 'Sprigs, plus one to garnish' }
+    - { name: rosemary, amount: 4, unit: g, note: 'Sprigs, plus one to garnish' }
     - { name: water, amount: 1500, unit: ml, note: Cold }
     - { name: ice, unit: to_taste }
   steps:
@@ -299,7 +299,7 @@
   prepMinutes: 195
   ingredients:
     - { name: peach, amount: 320, unit: g, note: Very ripe }
-    - { name: sage, amount: 6, unit: piece, note: 'Leaves, plus more to garnish' }
+    - { name: sage, amount: 3, unit: g, note: 'Leaves, plus more to garnish' }
     - { name: lemon juice, amount: 15, unit: ml }
     - { name: water, amount: 1000, unit: ml, note: Cold }
     - { name: ice, unit: to_taste }

@@ -11,10 +11,10 @@
     - { name: apple juice, amount: 180, unit: ml, note: Cloudy }
     - { name: honey, amount: 1, unit: tbsp, isOptional: true }
   steps:
-    - Scrub the ginger and slice it thinly across the grain, which shortens its fibers. There is no need to peel it.
+    - Scrub the ginger and slice it thinly across the grain, which shortens its fibers. Leave the skin on, and save a few slices for the rims.
     - Blend it with the apple juice and lemon juice on high for 1 minute.
     - Strain through a fine sieve, pressing until the pulp is as dry as sawdust.
-    - Stir in the honey if you want less burn, then pour into shot glasses or bottle it and refrigerate.
+    - Stir in the honey if you want less burn, then pour into shot glasses and garnish with the saved slices.
   servingTip: Knock one back before breakfast, with a glass of water standing by.
   info: Expect a rush of heat that fades in half a minute. Plump ginger with tight, shiny skin gives the most juice. The batch keeps for four days, and the white layer that settles is only starch, so shake it back in.
   illustrationSpec:
@@ -37,8 +37,8 @@
     - { name: black pepper, unit: to_taste }
     - { name: orange, amount: 4, unit: slice, note: 'Small wedges, to serve', isOptional: true }
   steps:
-    - Put on gloves, then scrub and chop the turmeric and ginger on a plate rather than a wooden board.
-    - Blend them with the orange juice and lemon juice for 45 seconds, until the color of marigolds.
+    - Put on gloves, then scrub and chop the fresh turmeric and ginger on a plate rather than a wooden board.
+    - Blend them with the orange juice and lemon juice for 45 seconds, until it is the color of marigolds.
     - Strain through a metal sieve and rinse the blender at once, before the yellow sets.
     - Pour into shot glasses, grind a little black pepper over each and add an orange wedge.
   servingTip: Bite the orange wedge afterward to clear the earthy aftertaste.
@@ -87,9 +87,9 @@
   steps:
     - Grate the beet on the fine side of a box grater into a bowl.
     - Toss it with the lime juice and a pinch of salt and leave for 5 minutes, until juice pools underneath.
-    - Gather it in a cheesecloth that you do not mind staining and twist hard over a jug.
+    - Gather it in a cheesecloth that you do not mind staining and twist hard over a measuring cup.
     - Stir in the cherry juice, divide between shot glasses and add the lime wedges.
-  servingTip: Runners tend to take theirs a couple of hours before setting out; try it on a training day first.
+  servingTip: Drink it well chilled before you head out for a run, and bite the lime wedge afterward.
   info: For so small an amount, a grater is quicker than washing a juicer. Sour cherry matches the beet's color and pulls its flavor from soil toward fruit.
   illustrationSpec:
     colors: ['#A8164C', '#620A2E']
@@ -132,7 +132,7 @@
     - { name: ginger, amount: 30, unit: g, note: Sliced }
     - { name: prepared horseradish, amount: 1, unit: tbsp }
     - { name: garlic, amount: 4, unit: g }
-    - { name: red chili, amount: 5, unit: g, note: Seeded }
+    - { name: red chili, amount: 5, unit: g, note: 'Seeded, plus small whole ones to garnish' }
     - { name: ground turmeric, amount: 0.5, unit: tsp }
     - { name: orange juice, amount: 240, unit: ml }
     - { name: honey, amount: 3, unit: tbsp }
@@ -140,7 +140,7 @@
     - Blend the vinegar, orange juice, ginger, horseradish, garlic, chili and turmeric for 30 seconds. Keep your face back as you lift the lid.
     - Scrape it into a glass jar and refrigerate for 8 hours, while the raw garlic mellows.
     - Strain through a fine sieve, pressing well, and stir in the honey until dissolved.
-    - Pour short shots, and keep the remainder cold for up to five days.
+    - Pour short shots, hang a chili on each as a warning and keep the remainder cold for up to five days.
   servingTip: Take one when you come in from the snow, and whisk any leftovers with olive oil for a salad dressing.
   info: The herbalist Rosemary Gladstar popularized fire cider, which normally steeps in straight vinegar for about a month. Blending gets close overnight, and orange juice makes it gentle enough to sip.
   illustrationSpec:
@@ -163,7 +163,7 @@
   steps:
     - Turn the bottle of sea buckthorn juice over a few times before measuring, to mix in the ring of oil at its neck.
     - Seal it in a small jar with the carrot juice and honey and shake for 20 seconds, until no honey clings to the glass.
-    - Pour straight away, before it separates, and garnish with the orange wedges.
+    - Pour right away, before it separates, and garnish with the orange wedges.
   servingTip: Set it out with rye bread and porridge, the way Finnish hotel breakfasts do.
   info: The orange berries grow on thorny shrubs along the Baltic coast and taste like a fiercely sour passion fruit. Carrot is a favorite Nordic partner, since it adds sweetness without dulling the color.
   illustrationSpec:

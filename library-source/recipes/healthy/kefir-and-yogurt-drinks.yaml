@@ -40,7 +40,7 @@
     - Rub through a sieve into a large jar, add the vanilla and cool for 15 minutes, since hot fruit would split the kefir.
     - Pour in the kefir, close the jar and shake for 10 seconds.
     - Divide between glasses and top with the raspberries.
-  servingTip: Decant it into small bottles for the next three days' lunch boxes, packed with a cold block.
+  servingTip: Decant it into small bottles for the next three days' lunch boxes, with an ice pack alongside.
   info: A quick compote gives a deeper color and rounder flavor than raw fruit, and it leaves no seeds. Shaking rather than blending keeps the kefir thick.
   illustrationSpec:
     colors: ['#E6A3C6', '#C568A0']
@@ -64,9 +64,9 @@
     - { name: salt, amount: 0.25, unit: tsp }
     - { name: black pepper, unit: to_taste }
   steps:
-    - Grate the cucumber finely into a jug, keeping all of its juice.
+    - Grate the cucumber finely into a pitcher, keeping all of its juice.
     - Mash the garlic to a paste with the salt and stir it in with the dill, kefir and water.
-    - Refrigerate for 20 minutes, so that the dill flavors the whole jug.
+    - Refrigerate for 20 minutes, so that the dill flavors all of it.
     - Stir, pour, and finish with black pepper and a slice of cucumber.
   servingTip: With dark bread and radishes, it is lunch on a day too hot for cooking.
   info: Think of Bulgaria's tarator soup, made thin enough for a glass. Grating leaves a pleasant crunch that a blender would turn to foam. Drink it the same day, before the garlic takes over.
@@ -169,7 +169,7 @@
   ingredients:
     - { name: yogurt, amount: 150, unit: g, note: Sour }
     - { name: curry leaves, amount: 10, unit: piece, note: Fresh }
-    - { name: ginger, amount: 10, unit: g }
+    - { name: ginger, amount: 10, unit: g, note: Plus slices to garnish }
     - { name: green chili, amount: 4, unit: g }
     - { name: salt, amount: 0.25, unit: tsp }
     - { name: water, amount: 420, unit: ml, note: Cold }
@@ -177,7 +177,7 @@
     - Bruise the ginger, chili and curry leaves with the salt in a mortar, leaving them in large pieces.
     - Beat the yogurt until smooth and thin it gradually with the water.
     - Stir in the crushed aromatics and refrigerate for 30 minutes.
-    - Stir again and pour, through a strainer if you would rather not meet the chili.
+    - Stir again and pour, through a strainer if you want it smooth. Garnish with a slice of ginger.
   servingTip: Ladle it from a clay pot if you have one, after a meal of rice and fish curry.
   info: Kerala's buttermilk is almost as thin as water and gets all of its flavor from fresh aromatics, with no dry spice. It closes the Onam feast and is handed out at roadsides in the hot season. Some cooks add a crushed shallot.
   illustrationSpec:
@@ -288,12 +288,11 @@
     - { name: cilantro, amount: 3, unit: g, note: 'Finely chopped, to garnish', isOptional: true }
   steps:
     - Soak the kokum in the hot water for 30 minutes, then knead it with your fingers until the liquid is deep crimson.
-    - Pound the chili and garlic, stir them in and strain everything into a jug, pressing hard.
+    - Pound the chili and garlic, stir them in and strain everything into a pitcher, pressing hard.
     - Whisk in the coconut milk and cold water. Taste before adding salt, because kokum is often packed with it.
     - Chill for 30 minutes, stir and pour into small glasses with a pinch of cilantro.
   servingTip: Drink it after fried fish and a fiery curry, or pour it over the last of the rice.
   info: On India's Konkan coast this takes the place of buttermilk, tangy and creamy with no dairy in it. The pink comes from the kokum alone, and older fruit gives a browner shade. Do not heat it once the coconut is in, or it will split.
   illustrationSpec:
     colors: ['#F8D0D8', '#EBA0B4']
-    texture: creamy
-    garnishes: [chili]
+    texture: speckled

@@ -13,11 +13,11 @@
     - { name: salt, unit: to_taste }
   steps:
     - Cover the almonds generously with water and soak in the refrigerator for 8 hours, until plump. Drain and rinse.
-    - Blend them with the measured water, a pinch of salt and the date and vanilla, if using, for 2 minutes.
+    - Blend them with the measured water, a pinch of salt and the dates and vanilla, if using, for 2 minutes.
     - Pour into a nut milk bag over a bowl and squeeze from the top down until the pulp feels like damp sand.
     - Bottle it, refrigerate and shake before each use.
   servingTip: Drink the first glass cold and plain, then pour the rest over granola within four days.
-  info: Medieval European cooks relied on almond milk for fast days. This has several times the nuts of most cartons and tastes clearly of them. Leave out the date and vanilla if you plan to cook with it.
+  info: Medieval European cooks relied on almond milk for fast days. This has several times the nuts of most cartons and tastes clearly of them. Leave out the dates and vanilla if you plan to cook with it.
   illustrationSpec:
     colors: ['#FDF9F0', '#F2E8D6']
     texture: creamy
@@ -88,7 +88,7 @@
     - { name: water, amount: 1300, unit: ml, note: Plus more for soaking }
     - { name: sugar, amount: 2, unit: tbsp, isOptional: true }
   steps:
-    - Soak the soybeans in plenty of cold water for 8 hours, until one splits to show flat, evenly pale halves. Drain and rinse.
+    - Soak the soybeans in plenty of water in the refrigerator for 8 hours, until one splits to show flat, evenly pale halves. Drain and rinse.
     - Blend them with the measured water for 2 minutes, in batches if needed, and wring through a cheesecloth into a tall pot.
     - Bring to a full boil, scraping the bottom constantly. It foams up well before it truly boils, so stir the foam down and go on.
     - Lower the heat and simmer for 15 minutes, skimming, until the raw bean smell has turned sweet and nutty.
@@ -106,15 +106,15 @@
   tags: [Plant-based, Tropical, Creamy, Make ahead]
   glass: Rocks
   servings: 4
-  prepMinutes: 60
+  prepMinutes: 70
   ingredients:
     - { name: shredded coconut, amount: 170, unit: g, note: 'Unsweetened, plus more to garnish' }
     - { name: hot water, amount: 950, unit: ml }
     - { name: sugar, amount: 2, unit: tsp, isOptional: true }
     - { name: salt, unit: to_taste }
   steps:
-    - Cover the coconut with the hot water and leave for 20 minutes, until soft and no more than comfortably warm.
-    - Blend for 2 minutes, starting on low with a towel held over the lid.
+    - Cover the coconut with the hot water, at about 70°C (160°F), and leave for 30 minutes, until soft and only warm.
+    - Blend for 2 minutes, starting on low with the lid vented under a towel, since trapped steam can force it off.
     - Twist it in a nut milk bag while still warm, so that the fat comes through with the liquid.
     - Stir in the sugar and a pinch of salt and cool for 30 minutes, then whisk, pour and top with a few shreds.
   servingTip: Pour a glass to go with ripe mango, or use it as the liquid in a tropical smoothie.
@@ -141,7 +141,7 @@
   steps:
     - Stir the rice in a dry saucepan over medium heat for 3 minutes, until it smells like popcorn.
     - Carefully add about a third of the water, cover and simmer for 25 minutes, until the grains are bursting.
-    - Tip it into a blender with the remaining cold water, the dates, vanilla and a pinch of salt, and blend for 2 minutes.
+    - Scrape it into a blender with the remaining cold water, the dates, vanilla and a pinch of salt, and blend for 2 minutes.
     - Strain through a fine sieve and refrigerate right away for 1 hour.
     - Shake well, pour and add a cinnamon stick to each glass for stirring.
   servingTip: Its light sweetness is best very cold, over puffed cereal or with a banana muffin.
@@ -223,7 +223,7 @@
     - Blend the green kernels with the measured water, agave syrup and cardamom for 90 seconds.
     - Pass through a fine sieve, stir in the rose water and serve topped with the chopped nuts.
   servingTip: Pour small glasses to go with dates or baklava, or use it in an iced matcha.
-  info: Pistachios make the most luxurious nut milk, buttery and naturally pale green. They leave little pulp, and what there is tastes good folded into yogurt. Keep the milk cold and use it within three days.
+  info: Pistachios make a buttery milk that is naturally pale green. They leave little pulp, and what there is tastes good folded into yogurt. Keep the milk cold and use it within three days.
   illustrationSpec:
     colors: ['#E5EDC2', '#C6D894']
     texture: creamy

@@ -46,7 +46,7 @@
     - Shake for 10 seconds, so that the ice bruises the mint and the pineapple foams.
     - Strain over fresh ice, pour in the coconut water and garnish with the lime wheel and remaining mint.
   servingTip: Have it while you stretch after a hot yoga class or a summer run.
-  info: Packaged coconut water can taste flat and a little sweet, and lime is the cure. It has plenty of potassium but not much sodium, which explains the pinch of salt.
+  info: Packaged coconut water can taste flat and a little sweet, and lime is the cure. Buy one with no added sugar, since the pineapple brings enough.
   illustrationSpec:
     colors: ['#FAF8DC', '#F1EAA8']
     texture: cloudy
@@ -74,7 +74,7 @@
     - Crush them thoroughly with a muddler, then stir in the water and lemon juice.
     - Strain, pressing the flesh dry, and serve over ice with a lemon wheel.
   servingTip: Take it along on a humid day of walking or gardening.
-  info: Salted fruit drinks fill Japan's vending machines every summer, and lychee is the best loved. The salt should make the fruit taste riper without being obvious. With canned lychees, use some of their syrup in place of the sugar.
+  info: Salted fruit drinks fill Japan's vending machines every summer, and lychee is a favorite. The salt should make the fruit taste riper without being obvious. With canned lychees, use some of their syrup in place of the sugar.
   illustrationSpec:
     colors: ['#FCF7F1', '#F4E4DE']
     texture: cloudy
@@ -166,7 +166,7 @@
   name: Nabeez
   aliases: [Date Water]
   sourceId: traditional
-  tags: [Workout, Infused water, Regional, Make ahead, Plant-based]
+  tags: [Infused water, Regional, Breakfast, Make ahead, Plant-based]
   glass: Rocks
   servings: 2
   prepMinutes: 485

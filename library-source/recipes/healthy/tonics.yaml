@@ -25,7 +25,7 @@
     colors: ['#E8B862', '#C4822F']
     texture: cloudy
     ice: cubed
-    garnishes: [lemon-wheel, ginger]
+    garnishes: [lemon-wheel]
 
 - id: apple-cider-vinegar-tonic
   name: Apple Cider Vinegar Tonic
@@ -70,7 +70,7 @@
     - { name: ice, unit: to_taste }
     - { name: lime, amount: 4, unit: slice, note: 'Wedges, to serve', isOptional: true }
   steps:
-    - Scrub and slice the turmeric, wearing gloves against the stain, and blend it with half of the water for 1 minute.
+    - Scrub and slice the fresh turmeric, wearing gloves against the stain, and blend it with half of the water for 1 minute.
     - Pour into a stainless steel pan with the remaining water, the tamarind, palm sugar and a pinch of salt.
     - Simmer for 15 minutes, stirring now and then, until the raw, sappy smell has gone.
     - Cool for 1 hour and strain through a fine sieve into a glass bottle.
@@ -93,7 +93,7 @@
   ingredients:
     - { name: ginger, amount: 70, unit: g, note: Unpeeled }
     - { name: palm sugar, amount: 45, unit: g }
-    - { name: lemongrass, amount: 2, unit: piece, note: Stalks }
+    - { name: lemongrass, amount: 40, unit: g, note: Whole stalks }
     - { name: pandan leaves, amount: 1, unit: piece, note: Knotted, isOptional: true }
     - { name: water, amount: 600, unit: ml }
   steps:
@@ -107,7 +107,7 @@
   illustrationSpec:
     colors: ['#D4913E', '#A15A1E']
     texture: clear
-    garnishes: [lemongrass, ginger]
+    garnishes: [lemongrass]
     effects: [steam]
 
 - id: kadha
@@ -119,7 +119,7 @@
   prepMinutes: 25
   ingredients:
     - { name: tulsi, amount: 2, unit: tsp }
-    - { name: ginger, amount: 15, unit: g }
+    - { name: ginger, amount: 15, unit: g, note: Plus slices to garnish }
     - { name: black peppercorns, amount: 6, unit: piece }
     - { name: cloves, amount: 3, unit: piece }
     - { name: cinnamon stick, amount: 1, unit: piece, note: Small }
@@ -130,7 +130,7 @@
     - Pound the peppercorns, cloves and cinnamon coarsely in a mortar, then add the ginger and crush it into them.
     - Bring the water to a boil with the pounded spices, tulsi and turmeric.
     - Simmer uncovered for about 18 minutes, until the level in the pan has dropped by half.
-    - Melt in the jaggery and strain into small glasses.
+    - Melt in the jaggery, strain into small glasses and add a fresh slice of ginger.
   servingTip: Sip it slowly while it is hot; it is too peppery for more than one small glass.
   info: Indian households boil up kadha in the monsoon and in winter, and no two use quite the same spices. Reducing the water is what sets it apart from a tea. Fresh tulsi leaves are even better if you grow them.
   illustrationSpec:
@@ -149,7 +149,7 @@
   ingredients:
     - { name: roasted barley, amount: 60, unit: g }
     - { name: flaxseed, amount: 30, unit: g }
-    - { name: lemon verbena, amount: 4, unit: g }
+    - { name: lemon verbena, amount: 4, unit: g, note: Dried }
     - { name: pineapple, amount: 150, unit: g, note: Core or scrubbed skin }
     - { name: cinnamon stick, amount: 1, unit: piece }
     - { name: water, amount: 1400, unit: ml }
@@ -162,7 +162,7 @@
     - Add the lemon verbena off the heat, cover and steep for 10 minutes.
     - Strain while still hot, before it thickens further, and stir in the sugar and lime juice.
     - Pour into heatproof glasses and add a lime wedge.
-  servingTip: Hold a little back for the yapa, the free top-up that every vendor gives.
+  servingTip: Hold a little back for the yapa, the free refill that customers expect.
   info: Carts on Lima's street corners ladle out emoliente at dawn and again at dusk. Barley makes it toasty and flax gives it a slippery body, while each seller adds a personal mix of herbs, often including horsetail.
   illustrationSpec:
     colors: ['#E5B257', '#BF7D2A']
@@ -243,7 +243,7 @@
     - { name: ice, unit: to_taste }
     - { name: mint, amount: 1, unit: piece, note: 'Sprig, to garnish', isOptional: true }
   steps:
-    - Muddle half of the cucumber with the lime juice in a jug until it is pulpy.
+    - Muddle half of the cucumber with the lime juice in a jar until it is pulpy.
     - Stir in the aloe vera juice, grape juice and water.
     - Layer the remaining cucumber with ice in a tall glass, strain the drink over it and add the mint.
   servingTip: It is just the thing in the shade after a day at the beach.
@@ -304,7 +304,7 @@
     - Add ice and pour in the kombucha in stages, letting the foam fall and leaving the sediment in the bottle.
     - Stir gently and drop the whole berries on top.
   servingTip: Its sour-beer tang is good with a burger or a grain bowl.
-  info: Home brewers get this flavor from several days of second fermentation, and fresh fruit in a bought bottle is the shortcut. Kombucha is made from tea, so it carries a little caffeine and a trace of alcohol.
+  info: Home brewers get this flavor from several days of second fermentation, and fresh fruit with a store-bought bottle is the shortcut. Kombucha is made from tea, so it carries a little caffeine and a trace of alcohol.
   illustrationSpec:
     colors: ['#EC6A8A', '#AE1F57']
     texture: cloudy
@@ -331,8 +331,8 @@
     - Simmer the apple juice, water, ginger and cloves in a small covered pan for 6 minutes.
     - Measure the elderberry syrup and lemon juice into a heatproof glass.
     - Strain the hot liquid over them, stir until evenly purple and add the orange wheel.
-  servingTip: Fill a flask with it for a windy walk, and bring gingersnaps.
-  info: Hot elderberry with apple is a winter standby in northern Germany, dark and winey with a little tannin. Use a bought syrup, because raw elderberries and their stems are poisonous.
+  servingTip: Fill a thermos with it for a windy walk, and bring gingersnaps.
+  info: Hot elderberry with apple is a winter standby in northern Germany, dark and winey with a little tannin. Use a store-bought syrup, because raw elderberries and their stems are poisonous.
   illustrationSpec:
     colors: ['#8D2A5E', '#4C1139']
     texture: clear
@@ -358,7 +358,7 @@
   steps:
     - Blend the sea moss gel and flaxseed with a little of the milk for 30 seconds, until no lumps of gel remain.
     - Add the rest of the milk, the condensed milk, vanilla and nutmeg, and blend until frothy.
-    - Refrigerate for 1 hour, during which it thickens to the weight of pouring cream.
+    - Refrigerate for 1 hour, during which it thickens to the weight of heavy cream.
     - Stir well, pour, and finish with more nutmeg and a cinnamon stick.
   servingTip: Serve it very cold with a spicy beef patty.
   info: Jamaicans call it Irish moss and traditionally boil the dried seaweed with linseed; ready-made gel saves the soaking. It tastes like a light eggnog, with no hint of the sea. Sea moss can be high in iodine, so keep it occasional.
@@ -373,7 +373,7 @@
   name: Agua de Avena
   aliases: [Oat Water]
   sourceId: traditional
-  tags: [Tonic, Regional, Spiced, Kid-friendly, Plant-based]
+  tags: [Agua fresca, Regional, Spiced, Kid-friendly, Plant-based]
   glass: Tumbler
   servings: 4
   prepMinutes: 30
@@ -403,7 +403,7 @@
   name: Agua de Linaza
   aliases: [Flaxseed Water]
   sourceId: traditional
-  tags: [Tonic, Regional, Citrus, Refreshing, Plant-based]
+  tags: [Tonic, Agua fresca, Regional, Citrus, Plant-based]
   glass: Collins
   servings: 4
   prepMinutes: 80

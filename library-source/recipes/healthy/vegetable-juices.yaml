@@ -22,7 +22,7 @@
   illustrationSpec:
     colors: ['#8CC653', '#3F8F35']
     texture: cloudy
-    garnishes: [celery, apple]
+    garnishes: [celery]
 
 - id: celery-juice
   name: Celery Juice
@@ -83,7 +83,7 @@
     - { name: ginger, amount: 12, unit: g }
   steps:
     - Cut a wheel from the orange for the rim, then slice the peel and white pith off the rest and quarter it.
-    - Put the ginger through the juicer first, so that everything after it washes its heat into the jug.
+    - Put the ginger through the juicer first, so that everything after it rinses its heat into the juice.
     - Alternate soft orange with hard carrot, which keeps the screen from clogging.
     - Stir until the color is even, pour and set the wheel on the glass.
   servingTip: Pour it in place of plain orange juice on a dark winter morning, next to a bowl of oatmeal.
@@ -91,7 +91,7 @@
   illustrationSpec:
     colors: ['#FFB238', '#F5821C']
     texture: cloudy
-    garnishes: [orange-wheel, ginger]
+    garnishes: [orange-wheel]
 
 - id: beet-juice
   name: Beet Juice
@@ -113,7 +113,7 @@
     - Skim off the pink froth and stir in the water and lemon juice.
     - Pour over ice and hang the lemon wheel on the rim.
   servingTip: Sip it slowly from a short glass, with goat cheese on crackers.
-  info: Much of a beet's muddy flavor is in the skin, so peeling leaves a sweeter, cleaner juice. Raw beet can scratch the throat when it is drunk straight, which is why this one is let down with water.
+  info: Much of a beet's muddy flavor is in the skin, so peeling leaves a sweeter, cleaner juice. Raw beet can scratch the throat when it is drunk straight, which is why this one is thinned with water.
   illustrationSpec:
     colors: ['#B01C55', '#6C0C35']
     texture: cloudy
@@ -273,7 +273,7 @@
     - { name: orange, amount: 1, unit: slice, note: 'Wheel, to garnish', isOptional: true }
   steps:
     - Pour the orange juice into a tall glass, pulp and all.
-    - Cut up the beet, celery and carrot and put them through a juicer into a small jug.
+    - Cut up the beet, celery and carrot and put them through a juicer into a measuring cup.
     - Pour the dark juice slowly into the orange and watch it bleed through, then stir and add the orange wheel.
   servingTip: Pair it with a torta or a tamal for a market-style breakfast.
   info: The name of this Mexican street juice comes from its blood-red color. Orange leads, with beet as an earthy bass note, and it has nothing to do with the tequila drink called a Vampiro.
@@ -297,7 +297,7 @@
     - { name: ice, unit: to_taste }
   steps:
     - Split the fennel, rinse between its layers and cut it into wedges, along with the apple.
-    - Put the lemon juice in the juicer's jug first, so that the apple juice lands in it and stays green.
+    - Put the lemon juice in the juicer's pitcher first, so that the apple juice lands in it and stays green.
     - Juice the fronds and stalks, then the bulb and apple in turns.
     - Strain over ice in a wine glass and tuck in the apple slice.
   servingTip: Serve it where you would a crisp white wine, with grilled fish or roast pork.

@@ -124,7 +124,7 @@
     - { name: almonds, amount: 10, unit: g, note: Slivered }
   steps:
     - Keep a few saffron threads for the top and grind the others with a pinch of the sugar in a mortar.
-    - Bring the milk to a boil in a heavy pan, rinse the mortar with a spoonful of it and tip that back in.
+    - Bring the milk to a boil in a heavy pan, rinse the mortar with a spoonful of it and pour that back in.
     - Simmer for 12 minutes, scraping the cream from the sides into the milk, until primrose yellow and slightly thickened.
     - Add the remaining sugar, the cardamom, almonds and pistachios and cook for 2 minutes.
     - Pour into small glasses, sharing out the nuts, and lay the saved threads on top.
@@ -208,7 +208,7 @@
   steps:
     - Prick the sweet potato and roast it at 200°C (400°F) for 45 minutes, until it slumps and leaks syrup.
     - Cool for 10 minutes, peel, and blend with most of the milk, the honey and a pinch of salt until velvety.
-    - Heat in a pan for 4 minutes, stirring along the bottom, where it tends to catch.
+    - Heat in a pan for 4 minutes, stirring along the bottom, where it tends to scorch.
     - Warm and froth the remaining milk, spoon it over the filled mugs and scatter with the almonds.
   servingTip: It is filling enough for breakfast, so roast an extra potato with dinner the night before.
   info: Korean cafés bring out this coffee-free latte when the weather turns cold. The purple-skinned goguma tastes like chestnut; orange sweet potatoes are wetter, so use a little less milk with them.
@@ -320,8 +320,8 @@
     - Lay the ginger and scallion in a dry saucepan over medium-high heat for 3 minutes, until browned in spots.
     - Add the broth and star anise, cover and keep at a bare simmer for 15 minutes.
     - Season with the soy sauce and vinegar, then add salt a pinch at a time until the chicken flavor comes forward.
-    - Strain into warmed mugs.
-  servingTip: Keep it hot in an insulated flask for the sidelines of a cold game.
+    - Strain into warmed mugs and garnish with the star anise and ginger from the pan.
+  servingTip: Keep it hot in a thermos for the sidelines of a cold game.
   info: Ginger and scallion, the base of many Chinese soups, make a carton of broth taste homemade. Season it more lightly than soup, because salt builds up over a whole mug.
   illustrationSpec:
     colors: ['#E6B860', '#C58A34']
@@ -386,7 +386,7 @@
 - id: tomato-rasam
   name: Tomato Rasam
   sourceId: traditional
-  tags: [Hot, Savory, Spicy, Regional]
+  tags: [Hot, Savory, Spicy, Regional, Plant-based]
   glass: Tea glass
   servings: 4
   prepMinutes: 25

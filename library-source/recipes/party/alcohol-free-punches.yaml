@@ -14,8 +14,8 @@
     - { name: orange, amount: 1, unit: piece, note: 'Wheels, to garnish', isOptional: true }
     - { name: strawberries, amount: 150, unit: g, note: 'Sliced, to garnish', isOptional: true }
   steps:
-    - Stir the cranberry, pineapple, orange and lime juices together in a large jug.
-    - Fill a couple of cube trays from the jug and freeze them for 4 hours, with the rest in the refrigerator.
+    - Stir the cranberry, pineapple, orange and lime juices together in a large pitcher.
+    - Fill a couple of ice cube trays with the juice and freeze them for 4 hours, with the rest in the refrigerator.
     - Turn the frozen cubes into a punch bowl and pour on the cold juice, followed by the ginger ale.
     - Float the orange wheels and strawberries on top.
   servingTip: For a children's party, use half-size cups, since most will be put down and forgotten.
@@ -259,7 +259,7 @@
     - Leave for 10 minutes, nudging with the ladle, until the scoops are half melted.
     - Spoon on islands of whipped cream and sprinkle them with the shaved chocolate.
   servingTip: It belongs at a morning bridal shower with cheese straws and sausage balls; use decaf for an evening party.
-  info: Southern hostesses were ladling this out long before coffee shops sold blended drinks. The coffee has to be completely cold, or you will have a bowl of lukewarm latte, so brewing the night before is wise.
+  info: Southern hosts were ladling this out long before coffee shops sold blended drinks. The coffee has to be completely cold, or you will have a bowl of lukewarm latte, so brewing the night before is wise.
   illustrationSpec:
     colors: ['#CBA37A', '#97663F']
     texture: creamy
@@ -281,7 +281,7 @@
     - { name: sugar, amount: 120, unit: g }
     - { name: hot water, amount: 720, unit: ml, note: Just boiled }
     - { name: water, amount: 480, unit: ml, note: Cold }
-    - { name: mint, amount: 4, unit: piece, note: 'Sprigs, plus more to garnish' }
+    - { name: mint, amount: 8, unit: g, note: 'Sprigs, plus more to garnish' }
     - { name: ice, unit: to_taste }
     - { name: orange, amount: 1, unit: piece, note: 'Wheels, to garnish', isOptional: true }
   steps:
@@ -344,7 +344,7 @@
     - Cut as many balls from the watermelon as you can with a melon baller or a round measuring spoon.
     - Mash the scraps through a sieve into a large bowl and stir in the milk, which will turn pink.
     - Add the melon balls, strawberries, blueberries and the peaches with their syrup.
-    - Tip in plenty of ice and pour the soda over it all at the table.
+    - Add plenty of ice and pour the soda over it all at the table.
   servingTip: Ladle it into bowls and eat it with spoons on a sticky night, halving the round fruit for young children.
   info: Hwachae is a family of Korean fruit punches, the older ones based on honey water or omija berries. Milk and soda is the modern favorite. Keep fresh kiwi and pineapple out of it, as they make milk bitter.
   illustrationSpec:
@@ -377,7 +377,7 @@
     - Meanwhile, cut the cantaloupe and papaya into cubes the size of the coconut jelly, and the jackfruit into strips.
     - Add the fruit, jelly and rose syrup to the bowl and refrigerate for 30 minutes.
     - Ladle into glasses, mound with crushed ice and zigzag the condensed milk over the top.
-  servingTip: Serve it with spoons as soon as the milk is on, next to a plate of vegetable fritters.
+  servingTip: Serve it with spoons as soon as the milk is on, next to a plate of vegetable fritters. Leave out the jelly and seeds for small children, who can choke on them.
   info: Indonesian for fruit ice, es buah appears at roadside stalls every afternoon in Ramadan, ready for breaking the fast. Red cocopandan syrup is the local sweetener, and rose syrup gives the same color with a different perfume.
   illustrationSpec:
     colors: ['#FDE3E4', '#F78CA4']
@@ -396,11 +396,11 @@
   ingredients:
     - { name: orange juice, amount: 840, unit: ml }
     - { name: grenadine, amount: 105, unit: ml }
-    - { name: pineapple, amount: 250, unit: g }
-    - { name: papaya, amount: 200, unit: g }
-    - { name: cantaloupe, amount: 200, unit: g }
-    - { name: watermelon, amount: 200, unit: g }
-    - { name: apple, amount: 150, unit: g }
+    - { name: pineapple, amount: 250, unit: g, note: Peeled and cored }
+    - { name: papaya, amount: 200, unit: g, note: Peeled and seeded }
+    - { name: cantaloupe, amount: 200, unit: g, note: Flesh only }
+    - { name: watermelon, amount: 200, unit: g, note: Seedless flesh }
+    - { name: apple, amount: 150, unit: g, note: Cored }
     - { name: banana, amount: 120, unit: g }
     - { name: water, amount: 240, unit: ml, note: Cold }
   steps:
@@ -409,7 +409,7 @@
     - Refrigerate for 3 hours, until the fruit is stained coral and the liquid tastes of all of it.
     - Dice in the banana last and stir before filling each glass.
   servingTip: Aim for half fruit and half juice in every cup, and save any that is left for breakfast.
-  info: No children's birthday in Venezuela is without a big pot of tizana. Any ripe fruit is welcome, as long as it is cut small enough to drink.
+  info: A big pot of tizana is a regular at children's birthdays in Venezuela. Any ripe fruit is welcome, as long as it is cut small enough to drink.
   illustrationSpec:
     colors: ['#FD9F4C', '#F0533E']
     texture: cloudy

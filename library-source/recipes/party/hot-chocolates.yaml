@@ -102,7 +102,7 @@
     - Add the vanilla and whisk hard for 30 seconds more, over low heat if it has cooled.
     - Pour into mugs and finish with the whipped cream and a raspberry.
   servingTip: Put something tart or bitter beside it, such as cranberry biscotti or dark chocolate thins.
-  info: Read the wrapper for cocoa butter, because white baking chips made with palm oil melt into a waxy film. There is no added sugar here, and the salt is essential to keep it from being sickly.
+  info: Read the wrapper for cocoa butter, because white baking chips made with palm oil melt into a waxy film. There is no added sugar here, and the salt is essential to keep it from cloying.
   illustrationSpec:
     colors: ['#FEF7E3', '#F5E5BE']
     texture: creamy
@@ -154,9 +154,9 @@
     - { name: whipped cream, amount: 80, unit: g, note: To serve, isOptional: true }
   steps:
     - Bring the milk, cream and brown sugar just to a simmer in a heavy pan.
-    - Off the heat, add the chocolate in three lots, whisking each one smooth.
+    - Off the heat, add the chocolate in three batches, whisking each one smooth.
     - Return it to low heat and let it barely bubble for 3 minutes, whisking, until it coats the spoon like satin.
-    - Pour into a warmed jug and serve in small cups, with the whipped cream to spoon on.
+    - Pour into a warmed serving pot and serve in small cups, with the whipped cream to spoon on.
   servingTip: Set it out as a Paris tearoom would, with a glass of cold water and a plain brioche.
   info: Nothing thickens it but the chocolate itself, so use a bar that you love. It becomes even smoother if you make it in the morning, chill it and reheat it gently at teatime.
   illustrationSpec:
@@ -205,7 +205,7 @@
     - { name: masa harina, amount: 70, unit: g }
     - { name: milk, amount: 720, unit: ml }
     - { name: panela, amount: 70, unit: g }
-    - { name: cinnamon stick, amount: 1, unit: piece }
+    - { name: cinnamon stick, amount: 1, unit: piece, note: Plus more to garnish }
     - { name: water, amount: 780, unit: ml }
     - { name: salt, unit: to_taste }
   steps:
@@ -213,7 +213,7 @@
     - Add the milk and chocolate and stir until melted.
     - Whisk the masa harina and a pinch of salt into the remaining water, and pour it into the pot through a sieve.
     - Cook on medium-low for 15 minutes, scraping the bottom constantly, until as thick as heavy cream and no longer floury.
-    - Ladle into mugs and wait a few minutes, since it holds its heat much longer than cocoa.
+    - Ladle into mugs, add a fresh cinnamon stick to each and wait a few minutes, since it holds its heat much longer than cocoa.
   servingTip: Tamales are its partner, whether on a cold street corner at dawn or on Christmas Eve.
   info: Champurrado is the chocolate member of Mexico's atole family, with the warm taste of fresh tortillas behind the cacao. Cornmeal cannot replace masa harina, as it stays gritty. Thin leftovers with milk.
   illustrationSpec:
@@ -241,7 +241,7 @@
     - Melt the chocolate and panela in the water with the cinnamon and cloves, simmering for 4 minutes in a tall pot.
     - Add the milk and let it climb the pot, pulling it off the heat just before it spills. Let it rise twice more.
     - Pick out the spices and beat with a molinillo or whisk for 1 minute, until foamy.
-    - Drop cheese into each cup, pour the chocolate over and leave for 2 minutes to soften it.
+    - Drop fresh cheese into each cup, pour the chocolate over and leave for 2 minutes to soften it.
   servingTip: Fish out the warm cheese with a spoon and eat it on an almojábana or an arepa.
   info: Named for Santa Fe, the old name of chilly Bogotá, this is taken at breakfast and at the afternoon snack. The mild, salty cheese does for chocolate what salt does for caramel. Low-moisture mozzarella is a good substitute.
   illustrationSpec:
@@ -266,7 +266,7 @@
     - Heat the milk to about 85°C (185°F), hotter than for coffee, because it has all the melting to do.
     - Pour it into a warmed heatproof glass and serve with the chocolate and a long spoon on the saucer.
     - Sink the bar, wait 30 seconds and stir until the milk turns brown, adding the sugar if you like.
-  servingTip: Let everyone launch their own, with medialunas or churros on the table.
+  servingTip: Let everyone launch their own, with medialunas or churros on the table. The milk is scalding at first, so stir a child's yourself and let it cool.
   info: In the cafés of Buenos Aires the chocolate bar is the submarine, and some are molded in the shape of one. It never dissolves completely, and the soft wreck at the bottom is the best part.
   illustrationSpec:
     colors: ['#F7ECDA', '#C39A72', '#5C321D']
@@ -289,8 +289,8 @@
   steps:
     - Bring the water to a boil, drop in the chocolate and simmer for 5 minutes, crushing the tablets as they soften.
     - Stir in the brown sugar and evaporated milk, with the peanut butter if you like, and heat for 3 minutes.
-    - Pour into a narrow jug and twirl a wooden batirol or a whisk in it for 2 minutes, until thickened and bubbly.
-    - Serve in small cups, swirling the jug between pours.
+    - Pour into a narrow heatproof pitcher and twirl a wooden batirol or a whisk in it for 2 minutes, until thickened and bubbly.
+    - Serve in small cups, swirling the pitcher between pours.
   servingTip: Have it with pandesal at breakfast, or with bibingka after a dawn Mass in December.
   info: Tablea is nothing but roasted, coarsely ground cacao, so the cup is smoky and slightly grainy by nature. Ground peanuts are the custom in Pampanga, while in the Visayas it is called sikwate and often has no milk.
   illustrationSpec:
@@ -311,7 +311,7 @@
     - { name: unsweetened chocolate, amount: 60, unit: g, note: 'Cocoa stick, grated' }
     - { name: milk, amount: 300, unit: ml }
     - { name: bay leaves, amount: 2, unit: piece }
-    - { name: cinnamon stick, amount: 1, unit: piece }
+    - { name: cinnamon stick, amount: 1, unit: piece, note: Plus more to garnish }
     - { name: lime, amount: 0.5, unit: piece, note: Peel only }
     - { name: sweetened condensed milk, amount: 90, unit: ml }
     - { name: cornstarch, amount: 1, unit: tbsp }
@@ -321,7 +321,7 @@
     - Boil the water with the bay leaves, cinnamon and lime peel for 5 minutes.
     - Add the grated chocolate and simmer for 12 minutes, until a sheen of cocoa butter covers the top.
     - Stir the cornstarch into the cold milk, pour it in with the condensed milk and simmer for 3 minutes, until slightly thickened.
-    - Strain into mugs and grate nutmeg over them.
+    - Strain into mugs, grate nutmeg over them and add a cinnamon stick for stirring.
   servingTip: Serve it for a weekend breakfast with fried bakes and salt fish.
   info: There is no tea in it; in St. Lucia, Grenada and Dominica the word covers any hot morning drink. West Indian bay is spicier than the Mediterranean leaf, so add a couple of allspice berries if you want to come closer.
   illustrationSpec:
@@ -351,7 +351,7 @@
   steps:
     - Work the cocoa and salt into the condensed milk in the slow cooker until it looks like frosting.
     - Whisk in the cream and milk and add the chocolate chips.
-    - Cover and cook on low for 2 hours, whisking along the bottom a few times so that the chips do not scorch.
+    - Cover and cook on low for 2 hours, until it reaches 70°C (160°F). Whisk along the bottom a few times so that the chips do not scorch.
     - Add the vanilla, whisk until uniform and switch to warm, which should hold it above 60°C (140°F).
     - Let guests ladle their own and top it with marshmallows and sprinkles.
   servingTip: Build a toppings bar around the pot, and give it a stir whenever you pass.
@@ -526,7 +526,7 @@
     - { name: unsweetened chocolate, amount: 120, unit: g, note: A Cusco drinking bar if possible }
     - { name: evaporated milk, amount: 710, unit: ml }
     - { name: cloves, amount: 6, unit: piece }
-    - { name: cinnamon stick, amount: 2, unit: piece }
+    - { name: cinnamon stick, amount: 2, unit: piece, note: Plus more to garnish }
     - { name: sugar, amount: 130, unit: g }
     - { name: water, amount: 1200, unit: ml }
     - { name: butter, amount: 15, unit: g }
@@ -535,7 +535,7 @@
     - Boil the cloves and cinnamon sticks in the water for 10 minutes, until it is reddish brown, then scoop them out.
     - Break in the chocolate, add the sugar and simmer for 8 minutes, stirring with a wooden spoon.
     - Pour in the evaporated milk and heat for 5 minutes without letting it boil over.
-    - Stir in the butter for shine, ladle into mugs and dust with ground cinnamon.
+    - Stir in the butter for shine, ladle into mugs and finish with ground cinnamon and a fresh stick.
   servingTip: Serve it near midnight on Christmas Eve with thick slices of buttered panetón.
   info: Peruvians drink hot chocolate at Christmas even though it is summer in Lima. A chocolatada is also the December gathering at which neighbors make it by the vat and hand it out to children with toys.
   illustrationSpec:

@@ -30,7 +30,7 @@
 
 - id: glogg
   name: Gløgg
-  aliases: [Swedish Mulled Wine]
+  aliases: [Scandinavian Mulled Wine]
   sourceId: traditional
   tags: [Hot, Spiced, Holiday, Regional, Make ahead]
   glass: Tea glass
@@ -44,7 +44,7 @@
     - { name: cinnamon stick, amount: 2, unit: piece }
     - { name: cloves, amount: 8, unit: piece }
     - { name: ginger, amount: 15, unit: g, note: Sliced }
-    - { name: orange, amount: 1, unit: piece, note: Peel only }
+    - { name: orange, amount: 1, unit: piece, note: 'Peel only, plus twists to garnish' }
     - { name: sugar, amount: 80, unit: g }
     - { name: raisins, amount: 90, unit: g }
     - { name: almonds, amount: 60, unit: g, note: Blanched and slivered }
@@ -53,14 +53,14 @@
     - Warm the wine with the sugar, cardamom, cinnamon, cloves, ginger and orange peel until it steams.
     - Cover and leave off the heat for 4 hours, then strain.
     - Add the port and the raisins with their aquavit and reheat to 70°C (160°F), keeping the pan clear of open flames.
-    - Put some almonds in each small glass and ladle in the gløgg with its share of raisins.
+    - Put some almonds in each small glass, ladle in the gløgg with its share of raisins and add an orange twist.
   servingTip: Give everyone a teaspoon for the fruit and nuts, and pass æbleskiver or thin ginger cookies.
   info: Spelled glögg in Sweden, Scandinavia's Advent drink is stronger and sweeter than other mulled wines, with cardamom in the lead. The strained wine keeps for a week in the refrigerator. Rum or vodka can replace the aquavit.
   illustrationSpec:
     colors: ['#8C1A36', '#4C0B20']
     texture: clear
     dusting: nuts
-    garnishes: [orange-twist, cinnamon-stick]
+    garnishes: [orange-twist]
     effects: [steam]
 
 - id: wassail
@@ -146,14 +146,14 @@
     - Melt the sugar in a deep, heavy pot over medium heat for about 7 minutes, until it is the color of a copper coin.
     - Stir in the ginger, cinnamon, cloves and orange peel, then add the water at arm's length, because the caramel will spit.
     - Simmer for 15 minutes, until the hardened sugar has dissolved again.
-    - Turn off the burner before pouring in the cachaça, then warm on low for 5 minutes.
+    - Turn off the burner before pouring in the cachaça, whose vapor can ignite, then warm on low for 5 minutes.
     - Strain into small heatproof cups and add a lime wheel to each.
   servingTip: Drink it around a bonfire with corn cake and peanut brittle.
   info: The name means big hot one, and it warms Brazil's June festivals, which fall in the southern winter. This is the São Paulo style; in the far south of the country the same word gets you mulled wine.
   illustrationSpec:
     colors: ['#DE9A3C', '#A95C1A']
     texture: clear
-    garnishes: [lime-wheel, cinnamon-stick]
+    garnishes: [lime-wheel]
     effects: [steam]
 
 - id: grzane-piwo
@@ -183,7 +183,7 @@
     colors: ['#EBA63E', '#C9542F']
     texture: clear
     topping: foam
-    garnishes: [orange-wheel, cinnamon-stick]
+    garnishes: [orange-wheel]
     effects: [steam]
 
 - id: krupnik
@@ -257,7 +257,7 @@
     - { name: dried hibiscus, amount: 8, unit: g }
     - { name: orange juice, amount: 240, unit: ml }
     - { name: grape juice, amount: 240, unit: ml }
-    - { name: cinnamon stick, amount: 2, unit: piece }
+    - { name: cinnamon stick, amount: 2, unit: piece, note: Plus more to garnish }
     - { name: cloves, amount: 3, unit: piece }
     - { name: water, amount: 480, unit: ml }
     - { name: honey, amount: 1, unit: tbsp, isOptional: true }
@@ -266,9 +266,9 @@
     - Boil the water with the cinnamon and cloves, add the hibiscus and steep off the heat for 8 minutes, until ruby red.
     - Pour in the apple, orange and grape juices and warm over low heat for 10 minutes.
     - Taste, adding the honey if it is too tart for your audience.
-    - Strain into mugs, add an orange wheel and let the children's cool for a few minutes.
-  servingTip: Take a flask of it to see the holiday lights, with a bag of lebkuchen.
-  info: Every Glühwein stall at a German Christmas market has a second kettle of this for children and drivers. Bags of red fruit tea, which are mostly hibiscus and rose hip, are what a German kitchen would use.
+    - Strain into mugs, add an orange wheel and a cinnamon stick, and let it cool for a few minutes before children drink it.
+  servingTip: Take a thermos of it to see the holiday lights, with a bag of lebkuchen.
+  info: Glühwein stalls at German Christmas markets usually keep a second kettle of this for children and drivers. Bags of red fruit tea, which are mostly hibiscus and rose hip, are what a German kitchen would use.
   illustrationSpec:
     colors: ['#CF3A4A', '#8F1832']
     texture: cloudy
@@ -384,7 +384,7 @@
     - Put the wine, port, maple syrup and cinnamon stick in a saucepan and stir to lift the syrup off the bottom.
     - Heat on medium-low for 12 minutes, until the first wisps of steam appear.
     - Take the pan off the stove and add the whisky.
-    - Pour short servings with an orange twist, or funnel it into a preheated flask.
+    - Pour short servings with an orange twist, or funnel it into a preheated thermos.
   servingTip: Take it outdoors in small doses, with maple taffy or a slice of tourtière.
   info: This is the fuel of Quebec City's winter carnival, where it is also drunk cold from glasses made of ice and from hollow plastic canes. It is barely spiced and a good deal stronger than mulled wine.
   illustrationSpec:

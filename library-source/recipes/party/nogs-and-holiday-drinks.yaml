@@ -42,13 +42,13 @@
     - { name: sweetened condensed milk, amount: 180, unit: ml }
     - { name: ground cinnamon, amount: 1, unit: tsp, note: Plus more for dusting }
     - { name: vanilla extract, amount: 1, unit: tsp }
-    - { name: cinnamon stick, amount: 2, unit: piece }
+    - { name: cinnamon stick, amount: 2, unit: piece, note: Plus more to garnish }
   steps:
     - Stand the cans of cream of coconut and coconut milk somewhere warm until their fat has melted.
     - Blend them with the evaporated milk, condensed milk, ground cinnamon and vanilla for 1 minute, in batches if needed.
     - Stir in the rum and funnel into glass bottles, dropping a cinnamon stick into each.
     - Refrigerate for at least 4 hours, until thick.
-    - Shake the bottle hard, pour small glasses and dust with cinnamon.
+    - Shake the bottle hard and pour small glasses. Dust with ground cinnamon and stand a stick in each.
   servingTip: Make enough to give a bottle away, and open your own after the pernil on Nochebuena.
   info: Puerto Rico's little coconut is poured from Thanksgiving until well past Three Kings Day. Families argue over whether it should have egg yolks; without them it tastes more clearly of coconut and keeps for a week chilled.
   illustrationSpec:
@@ -159,7 +159,7 @@
     - { name: sweetened condensed milk, amount: 480, unit: ml }
     - { name: overproof rum, amount: 270, unit: ml, note: Or Haitian clairin }
     - { name: evaporated milk, amount: 355, unit: ml }
-    - { name: star anise, amount: 2, unit: piece }
+    - { name: star anise, amount: 2, unit: piece, note: Plus more to garnish }
     - { name: cinnamon stick, amount: 1, unit: piece }
     - { name: nutmeg, amount: 1, unit: tsp, note: Plus more to garnish }
     - { name: almond extract, amount: 1, unit: tsp }
@@ -169,9 +169,9 @@
     - Whisk in the cream of coconut, condensed milk, nutmeg, almond extract and the finely grated zest of the lime.
     - Far from any flame, add the rum in a thin stream, then whisk in a good squeeze of the lime, which thickens it.
     - Strain into bottles and refrigerate for 4 hours.
-    - Let it stand until it will pour, and serve small measures with nutmeg on top.
+    - Let it stand until it will pour, and serve small glasses topped with nutmeg and a star anise.
   servingTip: Offer it with a slice of butter cake at New Year, a wedding or a first communion, as Haitians do.
-  info: This is the thickest and strongest of the Caribbean cream drinks, set apart by anise, almond and lime. High-proof rum gives it a kick without thinning it. It is smoother after two days and keeps for two weeks chilled.
+  info: Thicker and stronger than coquito, this is set apart from other Caribbean cream drinks by anise, almond and lime. High-proof rum gives it a kick without thinning it. It is smoother after two days and keeps for two weeks chilled.
   illustrationSpec:
     colors: ['#FAEED6', '#EBD3A8']
     texture: creamy
@@ -194,7 +194,7 @@
     - { name: cocoa powder, unit: to_taste, note: For dusting, isOptional: true }
   steps:
     - Whisk the yolks, powdered sugar and vanilla seeds in a metal bowl until smooth, then mix in the cream and rum.
-    - Set the bowl over a barely simmering pan and stir for about 8 minutes, until it reaches 71°C (160°F) and pours like custard.
+    - Set the bowl over a barely simmering pan, with no flame up its sides to catch the rum vapor. Stir for about 8 minutes, until it reaches 71°C (160°F) and pours like custard.
     - Lift it off at once and keep stirring for 2 minutes, since the hot bowl can still scramble the edges.
     - Pass through a sieve into a scalded, wide-necked bottle and chill for 3 hours.
     - Pour into tiny glasses and dust with cocoa.
@@ -222,12 +222,12 @@
     - { name: ice, unit: to_taste }
     - { name: dark chocolate, unit: to_taste, note: 'Grated, to garnish', isOptional: true }
   steps:
-    - Crush the instant coffee into the vanilla and chocolate syrup in a jug until no granules show.
+    - Crush the instant coffee into the vanilla and chocolate syrup in a pitcher until no granules show.
     - Stir in the condensed milk, then the cream, using a whisk slowly so that it does not whip.
     - Add the whiskey a little at a time, then bottle and refrigerate for 1 hour.
     - Pour over ice and grate a little chocolate on top.
   servingTip: Add a splash to coffee on Christmas morning, or give it in small bottles marked with the date.
-  info: It takes ten minutes of work and tastes more of real cream and whiskey than the bought kind. With no stabilizers it has to live in the refrigerator, where it lasts for two weeks and needs a shake before pouring.
+  info: It takes ten minutes of work and tastes more of real cream and whiskey than the store-bought kind. With no stabilizers it has to live in the refrigerator, where it lasts for two weeks and needs a shake before pouring.
   illustrationSpec:
     colors: ['#E8D0B0', '#CBA57C']
     texture: creamy
@@ -262,7 +262,7 @@
     colors: ['#B9173F', '#690A28']
     texture: clear
     ice: cubed
-    garnishes: [orange-wheel, ginger]
+    garnishes: [orange-wheel]
 
 - id: guinness-punch
   name: Guinness Punch
@@ -272,14 +272,14 @@
   servings: 5
   prepMinutes: 8
   ingredients:
-    - { name: stout, amount: 660, unit: ml, note: 'Guinness Foreign Extra, chilled' }
+    - { name: foreign extra stout, amount: 660, unit: ml, note: 'Guinness, chilled' }
     - { name: sweetened condensed milk, amount: 180, unit: ml }
     - { name: milk, amount: 360, unit: ml, note: Cold }
     - { name: vanilla extract, amount: 1, unit: tsp }
     - { name: nutmeg, amount: 0.5, unit: tsp, note: Plus more to garnish }
     - { name: ice, unit: to_taste }
   steps:
-    - Whisk the condensed milk, milk, vanilla and nutmeg in a large jug until uniform.
+    - Whisk the condensed milk, milk, vanilla and nutmeg in a large pitcher until uniform.
     - Pour in the stout gradually, stirring by hand; in a closed blender it would foam out from under the lid.
     - Let the head settle for 2 minutes, then pour over ice and grate on more nutmeg.
   servingTip: Make it for a Sunday or holiday dinner of oxtail or curry goat.
@@ -313,7 +313,7 @@
     - Whisk the yolks with the brown sugar and a pinch of salt while the milk and nutmeg heat to steaming.
     - Pour the hot milk onto the yolks in a slow stream, whisking all the time, and return everything to the pan.
     - Cook on medium-low for about 5 minutes, stirring into the corners, until it reads 71°C (160°F).
-    - Add the cold cream and vanilla straight away to stop the cooking, then strain and chill for 3 hours.
+    - Add the cold cream and vanilla right away to stop the cooking, then strain and chill for 3 hours.
     - Serve topped with whipped cream and nutmeg, with a cinnamon stick.
   servingTip: Pour it while you trim the tree, and use the last of it for French toast within three days.
   info: This is a thin, fully cooked custard, so there is no raw egg to worry about. Brown sugar and plenty of vanilla supply the caramel notes that would otherwise come from bourbon.

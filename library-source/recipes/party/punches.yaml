@@ -20,7 +20,7 @@
   steps:
     - Stir the lime juice and grenadine together in a large pitcher, then add both rums and the bitters.
     - Pour in the pineapple juice and orange juice and refrigerate for 1 hour.
-    - Stir again, since the pineapple settles, and slip in the orange and lime wheels.
+    - Stir again, since the pineapple settles, and slip in the orange wheels and lime wheels.
     - Pour into glasses packed with ice and grate nutmeg over each.
   servingTip: Keep the ice in the glasses rather than the pitcher, and serve it with jerk chicken or salt fish fritters.
   info: The Caribbean rhyme runs one of sour, two of sweet, three of strong and four of weak. When the weak is fruit juice, as it is here, you need much less of the sweet. Bitters and nutmeg are what keep it from tasting like a soft drink.
@@ -75,7 +75,12 @@
     - { name: peach liqueur, amount: 90, unit: ml }
     - { name: lemon juice, amount: 300, unit: ml }
     - { name: sugar, amount: 200, unit: g }
-    - { name: lemon, amount: 450, unit: g, note: 'For the peel, plus wheels to garnish' }
+    - {
+        name: lemon,
+        amount: 450,
+        unit: g,
+        note: 'Whole fruit for the peel, plus wheels to garnish',
+      }
     - { name: water, amount: 1200, unit: ml, note: Cold }
     - { name: ice, unit: to_taste, note: A large block }
   steps:
@@ -113,9 +118,9 @@
   steps:
     - Put the strawberries and orange slices in your largest bowl or a drink dispenser and pour the vodka and rum over them.
     - Add the cranberry, pineapple, orange and lime juices and chill for 2 hours.
-    - Tip in the soda when the party starts and stir right to the bottom.
+    - Pour in the soda when the party starts and stir right to the bottom.
     - Ladle into cups of ice, with some fruit in each.
-  servingTip: Put a label on the bowl saying what is in it, and set a jug of water next to it.
+  servingTip: Put a label on the bowl saying what is in it, and set a pitcher of water next to it.
   info: The college party staple is much better when it is measured and given some lime. You will hardly taste the liquor, but each cup holds nearly a full standard drink, and the fruit soaks up its share.
   illustrationSpec:
     colors: ['#FA7F5A', '#E03549']
@@ -141,16 +146,21 @@
     - { name: black tea, amount: 2, unit: tsp }
     - { name: hot water, amount: 420, unit: ml }
     - { name: nutmeg, amount: 0.25, unit: tsp }
-    - { name: lemon, amount: 2, unit: piece, note: 'Peel only, plus twists to garnish' }
+    - {
+        name: lemon,
+        amount: 170,
+        unit: g,
+        note: 'Whole fruit for the peel, plus twists to garnish',
+      }
     - { name: ice, unit: to_taste, note: Large cubes }
   steps:
     - Steep the tea, lemon peel and nutmeg in the hot water for 5 minutes. Strain, dissolve the sugar in it and cool for 30 minutes.
     - Add the brandy, rum and lemon juice.
-    - Put the milk in a large jug and pour the punch slowly into it, in that order. It will curdle; refrigerate it for 2 hours.
-    - Ladle into a sieve lined with a large coffee filter. When the drips run clear, switch jugs and return the cloudy part to the filter.
+    - Put the milk in a large pitcher and pour the punch slowly into it, in that order. It will curdle; refrigerate it for 2 hours.
+    - Ladle into a sieve lined with a large coffee filter. When the drips run clear, switch containers and return the cloudy part to the filter.
     - Let it drip in the refrigerator for about 2 hours without disturbing the curds, which do the real filtering.
     - Pour over large cubes of ice and finish with a lemon twist.
-  servingTip: Bottle it a week ahead, and there is nothing to do on the night but pour.
+  servingTip: Bottle it a week ahead, and there is nothing to do at the party but pour.
   info: The curds carry off color and tannin, leaving a clear, silky punch that keeps for a month refrigerated. Benjamin Franklin sent a friend his recipe in 1763. It still contains whey, so warn anyone with a milk allergy.
   illustrationSpec:
     colors: ['#FBF0BE', '#F0D67E']
@@ -172,10 +182,15 @@
     - { name: sparkling wine, amount: 750, unit: ml, note: 'Brut, chilled' }
     - { name: lemon juice, amount: 180, unit: ml }
     - { name: sugar, amount: 150, unit: g }
-    - { name: lemon, amount: 450, unit: g, note: 'For the peel, plus wheels to garnish' }
+    - {
+        name: lemon,
+        amount: 450,
+        unit: g,
+        note: 'Whole fruit for the peel, plus wheels to garnish',
+      }
     - { name: crushed ice, unit: to_taste }
   steps:
-    - Seal the peel of the lemons in a jar with the sugar, rattle it about and leave somewhere warm for 1 hour.
+    - Seal the peel of the lemons in a jar with the sugar, shake it well and leave it somewhere warm for 1 hour.
     - Pour in the lemon juice, swirl until you have a syrup and discard the peel.
     - Half fill a punch bowl with crushed ice, add the syrup, bourbon, cognac and rum and stir for 1 minute.
     - Top with the sparkling wine and lemon wheels, and let it stand for 5 minutes before the first cup.
@@ -194,7 +209,7 @@
   tags: [Punch, Sparkling, Classic, Citrus]
   glass: Punch bowl
   servings: 14
-  prepMinutes: 145
+  prepMinutes: 160
   ingredients:
     - { name: sparkling wine, amount: 750, unit: ml, note: 'Brut, chilled' }
     - { name: cognac, amount: 240, unit: ml }
@@ -204,13 +219,18 @@
     - { name: orange juice, amount: 150, unit: ml }
     - { name: lemon juice, amount: 90, unit: ml }
     - { name: sugar, amount: 110, unit: g }
-    - { name: orange, amount: 2, unit: piece, note: 'Peel only, plus wheels to garnish' }
+    - {
+        name: orange,
+        amount: 260,
+        unit: g,
+        note: 'Whole fruit for the peel, plus wheels to garnish',
+      }
     - { name: hot water, amount: 480, unit: ml }
     - { name: ice, unit: to_taste, note: A large block }
   steps:
     - Crush the pineapple and orange peel with the sugar and leave for 1 hour to form a fragrant syrup.
     - Brew the green tea in the water at 80°C (175°F) for 3 minutes and pour it off the leaves onto the fruit.
-    - Once it is lukewarm, add the orange juice, lemon juice, cognac and rum, then strain and chill for 1 hour.
+    - Cool for 20 minutes, add the orange juice, lemon juice, cognac and rum, then strain and chill for 1 hour.
     - Pour over the block of ice in a bowl, add the sparkling wine and garnish with fresh pineapple and orange wheels.
   servingTip: Bring out the best glasses and serve it before a formal dinner, with cheese straws.
   info: This was the favorite of the Prince Regent, later George IV, at a time when pineapple and green tea were both displays of wealth. Old recipes include Batavia arrack, and a pungent Jamaican rum comes closest.
@@ -224,7 +244,7 @@
 
 - id: garrick-club-punch
   name: Garrick Club Punch
-  aliases: [Gin Punch]
+  aliases: [Garrick Club Gin Punch]
   sourceId: traditional
   tags: [Punch, Citrus, Sparkling, Summer, Classic]
   glass: Pitcher
@@ -235,7 +255,12 @@
     - { name: lemon juice, amount: 135, unit: ml }
     - { name: maraschino liqueur, amount: 60, unit: ml }
     - { name: sugar, amount: 50, unit: g }
-    - { name: lemon, amount: 2, unit: piece, note: 'Peel only, plus wheels to garnish' }
+    - {
+        name: lemon,
+        amount: 170,
+        unit: g,
+        note: 'Whole fruit for the peel, plus wheels to garnish',
+      }
     - { name: soda water, amount: 720, unit: ml, note: Chilled }
     - { name: ice, unit: to_taste }
   steps:
@@ -342,7 +367,7 @@
     - Just before serving, add the rest of the white wine and then the sparkling wine.
     - Garnish with the mint and ladle out with plenty of berries.
   servingTip: Give everyone a cocktail pick for the fruit, and stand the bowl in a tub of ice rather than putting any in.
-  info: No German garden party in strawberry season is complete without a Bowle. Do not start it the night before, or the berries will be gray and soft by the time that guests see them.
+  info: Germans bring out the Bowle for garden parties when the local strawberries ripen. Do not start it the night before, or the berries will be gray and soft by the time that guests see them.
   illustrationSpec:
     colors: ['#FCC0AE', '#F4726F']
     texture: clear
@@ -360,7 +385,7 @@
   ingredients:
     - { name: white wine, amount: 750, unit: ml, note: 'Mosel Riesling, chilled' }
     - { name: sparkling wine, amount: 375, unit: ml, note: Chilled }
-    - { name: lemon, amount: 130, unit: g, note: Unwaxed }
+    - { name: lemon, amount: 100, unit: g, note: 'Large, unwaxed' }
     - { name: sugar, amount: 1.5, unit: tbsp }
   steps:
     - Peel the lemon in one long spiral, cutting shallowly so that no white comes with it.
@@ -417,7 +442,7 @@
     - { name: hot water, amount: 720, unit: ml }
     - { name: lemon juice, amount: 240, unit: ml }
     - { name: sugar, amount: 220, unit: g }
-    - { name: lemon, amount: 4, unit: piece, note: Peel only }
+    - { name: lemon, amount: 340, unit: g, note: Whole fruit for the peel }
     - { name: sparkling wine, amount: 375, unit: ml, note: Chilled }
     - { name: pineapple, amount: 250, unit: g, note: Sliced }
     - { name: strawberries, amount: 150, unit: g, note: Halved }

@@ -111,7 +111,7 @@
     - { name: ice, unit: to_taste }
   steps:
     - Soak the orange, grapes and strawberries in the Licor 43, brandy and grape juice for 45 minutes in the refrigerator.
-    - Tip it all into a pitcher with plenty of headroom and add a few large pieces of ice.
+    - Pour it all into a pitcher with plenty of headroom and add a few large pieces of ice.
     - Open the cava at the table and pour it into the tilted pitcher, as you would a beer.
     - Lift the fruit once with a spoon and fill the glasses right away.
   servingTip: Pour the whole pitcher in one round, with fried calamari or tomato bread.
@@ -185,7 +185,7 @@
 - id: clerico
   name: Clericó
   sourceId: traditional
-  tags: [Sangria, Fruity, Regional, Summer, Low alcohol]
+  tags: [Sangria, Fruity, Regional, Summer]
   glass: Pitcher
   servings: 6
   prepMinutes: 95
@@ -227,8 +227,8 @@
   steps:
     - Set aside the best-looking strawberries for the rims and dice the rest finely.
     - Sprinkle them with the sugar, crush about a quarter with a fork and let them stand for 30 minutes.
-    - Scrape the fruit and its syrup into a jug, add the wine and refrigerate for 3 hours.
-    - Stir, pour with plenty of berries and add a cube or two of ice on a hot day.
+    - Scrape the fruit and its syrup into a pitcher, add the wine and refrigerate for 3 hours.
+    - Stir and pour with plenty of fruit. Set a whole strawberry on each rim, and add a little ice on a hot day.
   servingTip: Serve it with baked beef empanadas, as Chileans do for the September national holidays.
   info: Despite a name that means Burgundy, this is thoroughly Chilean, from a country that is also home to one parent of the garden strawberry. With no citrus or spice, it tastes purely of wine and berries.
   illustrationSpec:

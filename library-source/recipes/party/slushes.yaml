@@ -76,7 +76,7 @@
     - Blend for 20 seconds, until no chips rattle, and divide among wine glasses.
     - Pour the remaining prosecco over the slush and add an orange wheel.
   servingTip: Bring it out at sunset with potato chips and green olives.
-  info: A blender knocks every bubble out of prosecco, so most of it goes on at the end. Bitterness stands out more when frozen than sweetness does, and the orange juice puts the two back in balance.
+  info: A blender knocks every bubble out of prosecco, so most of it goes on at the end. Cold dulls sweetness and leaves the bitterness exposed, and the orange juice puts the two back in balance.
   illustrationSpec:
     colors: ['#FFA155', '#F7622A']
     texture: frozen
@@ -91,7 +91,7 @@
   servings: 8
   prepMinutes: 12
   ingredients:
-    - { name: peach, amount: 600, unit: g, note: Frozen slices }
+    - { name: peach, amount: 600, unit: g, note: 'Frozen slices, plus more to garnish' }
     - { name: prosecco, amount: 750, unit: ml, note: Well chilled }
     - { name: peach schnapps, amount: 90, unit: ml }
     - { name: lemon juice, amount: 30, unit: ml }
@@ -101,7 +101,7 @@
     - Let the peaches sit in the blender for 5 minutes with the schnapps, lemon juice and syrup, to soften their edges.
     - Add half of the prosecco, wait for the foam to fall and blend for 45 seconds, until as smooth as sorbet.
     - Spoon into chilled coupes and pour the rest of the prosecco around each mound.
-    - Top with a raspberry.
+    - Top each with a raspberry and a peach slice.
   servingTip: Offer them with waffles at a summer brunch, or as a light dessert.
   info: The Venetian original depends on ripe white peaches, while this one works all year from a bag. Frozen fruit is usually packed firm and a little tart, and the schnapps restores its perfume.
   illustrationSpec:
@@ -151,11 +151,11 @@
     - { name: lime juice, amount: 15, unit: ml }
     - { name: maraschino cherries, amount: 12, unit: piece, note: With stems, isOptional: true }
   steps:
-    - Stir the gelatin into the hot water in a jug for 2 minutes, until a drop feels smooth between your fingers.
+    - Stir the gelatin into the hot water in a heatproof pitcher for 2 minutes, until a drop feels smooth between your fingers.
     - Add the cold water and lime juice, and then the vodka.
-    - Arrange small cups on a tray, put a cherry in each with its stem up and fill them from the jug.
+    - Arrange small cups on a tray, put a cherry in each with its stem up and fill them nearly to the top.
     - Refrigerate for 4 hours, until they hold firm when tilted.
-  servingTip: Keep the tray cold and provide toothpicks for loosening the edges.
+  servingTip: Keep the tray cold and provide toothpicks for loosening the edges. Tell guests to chew, since a cherry swallowed whole can choke.
   info: More vodka makes them harsh and slow to set, and fresh pineapple or kiwi stops them from setting at all. They look exactly like a children's dessert, so label them and store them out of reach.
   illustrationSpec:
     colors: ['#F8495C', '#D3143A']
@@ -255,7 +255,7 @@
     - Liquefy the unfrozen melon in a blender with the lime juice and syrup.
     - Add the frozen cubes a handful at a time, blending until a straw will stand upright in it.
     - Pour into jars and garnish with a watermelon wedge and mint.
-  servingTip: It puts out the fire of a spicy noodle dish, which is how Thai night markets sell it.
+  servingTip: Have it as you would at a Thai night market, to put out the fire of a spicy noodle dish.
   info: Using the melon as both the ice and the liquid keeps the flavor undiluted. It is also the answer to the half that will not fit in the refrigerator, as the cubes keep for months in a freezer bag.
   illustrationSpec:
     colors: ['#FD97A0', '#F44D66']
@@ -271,7 +271,7 @@
   servings: 4
   prepMinutes: 190
   ingredients:
-    - { name: apple cider, amount: 1200, unit: ml }
+    - { name: apple cider, amount: 1200, unit: ml, note: Pasteurized }
     - { name: lemon juice, amount: 22.5, unit: ml }
     - { name: ground cinnamon, amount: 0.25, unit: tsp, note: Plus more for dusting }
     - { name: apple, amount: 4, unit: slice, note: To garnish, isOptional: true }
@@ -281,7 +281,7 @@
     - Blend for 10 seconds to make the crystals fine enough for a straw.
     - Pour into glasses, dust with cinnamon and add an apple slice.
   servingTip: A warm cider doughnut is the only accompaniment to consider.
-  info: Orchards in Michigan and New England sell these in September, when the apples are in but it is still too warm for hot cider. Fresh cider has just the right amount of natural sugar to freeze soft.
+  info: Orchards in Michigan and New England sell these in September, when the apples are in but it is still too warm for hot cider. Fresh cider has just the right amount of natural sugar to freeze soft. Buy it pasteurized, because freezing does not make raw cider safe for children.
   illustrationSpec:
     colors: ['#F1C884', '#D4934A']
     texture: frozen
