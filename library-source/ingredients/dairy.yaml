@@ -213,7 +213,7 @@
 - id: egg-white
   name: egg white
   allergens: [egg]
-  description: One large white is about 30 ml and shakes into a dense, silky foam.
+  description: One large white is about 30 ml and shakes into a dense, silky foam; buy it pasteurized, since it stays raw.
   substituteIds: [aquafaba]
   madeFromIds: [egg]
   gramsPerPiece: 30
@@ -222,7 +222,7 @@
 - id: egg-yolk
   name: egg yolk
   allergens: [egg]
-  description: Gives custard-like richness, but scrambles if hot liquid is added too fast.
+  description: Gives custard-like richness but scrambles if hot liquid is added too fast; use pasteurized eggs if it stays raw.
   madeFromIds: [egg]
   gramsPerPiece: 18
   pieceNames: [yolk, yolks]

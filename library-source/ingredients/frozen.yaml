@@ -100,7 +100,7 @@
 
 - id: lemon-sorbet
   name: lemon sorbet
-  description: A sharp, dairy-free ice that whisks into a soft slush.
+  description: A sharp fruit ice that whisks into a soft slush; a few brands include egg white or milk.
   gramsPerPiece: 66
   pieceNames: [scoop, scoops]
 

@@ -1,6 +1,7 @@
 - id: cocoa-powder
   name: cocoa powder
   aliases: [cocoa, unsweetened cocoa, cacao powder]
+  hasCaffeine: true
   description: Stir it to a paste with a little hot liquid first to prevent lumps.
   gramsPerCup: 85
 
@@ -9,6 +10,7 @@
   aliases:
     [bittersweet chocolate, semisweet chocolate, plain chocolate, chocolate, chocolate shavings]
   allergens: [milk, soy]
+  hasCaffeine: true
   description: A bar of 60 to 70 percent cacao, finely chopped, melts smoothly into milk.
   substituteIds: [chocolate-chips]
   gramsPerCup: 170
@@ -30,6 +32,7 @@
   name: chocolate chips
   aliases: [choc chips]
   allergens: [milk, soy]
+  hasCaffeine: true
   description: Mini chips break down small enough in a blender to pass through a straw.
   substituteIds: [dark-chocolate]
   gramsPerCup: 170
@@ -38,22 +41,23 @@
   name: Mexican chocolate
   aliases: [chocolate de mesa]
   allergens: [soy]
-  description: Gritty tablets of cacao, sugar and cinnamon, made for whisking into hot milk.
+  hasCaffeine: true
+  description: Gritty tablets of cacao, sugar and cinnamon for whisking into hot milk; some include almonds.
   gramsPerPiece: 90
   pieceNames: [tablet, tablets]
 
 - id: unsweetened-chocolate
   name: unsweetened chocolate
   aliases: [tablea, cocoa stick, cacao paste, baking chocolate]
+  hasCaffeine: true
   description: Pure ground cacao, sold as bars, Philippine tablets or Caribbean sticks.
-  substituteIds: [dark-chocolate]
   gramsPerCup: 132
 
 - id: cacao-nibs
   name: cacao nibs
   aliases: [cocoa nibs]
+  hasCaffeine: true
   description: Crunchy, bitter pieces of roasted cacao bean.
-  substituteIds: [chocolate-chips]
   gramsPerCup: 120
 
 - id: chocolate-hazelnut-spread
@@ -107,7 +111,6 @@
   name: plant protein powder
   aliases: [pea protein, vegan protein powder]
   description: Absorbs more liquid than whey, and blends may include soy or nuts.
-  substituteIds: [protein-powder]
   gramsPerPiece: 30
   pieceNames: [scoop, scoops]
 
@@ -136,7 +139,7 @@
   name: halva
   aliases: [halvah]
   allergens: [sesame]
-  description: A flaky sesame confection that crumbles over or into a shake.
+  description: A flaky sesame confection that crumbles over or into a shake; many kinds include nuts.
   gramsPerCup: 200
 
 - id: almonds
@@ -214,7 +217,7 @@
 - id: basil-seeds
   name: basil seeds
   aliases: [sabja, tukmaria]
-  description: Black seeds that grow a slippery, translucent coat within minutes in water.
+  description: Black seeds that grow a slippery coat in water; soak them fully, since half-swollen seeds can cause choking.
   substituteIds: [chia-seeds]
   gramsPerCup: 170
 
@@ -406,14 +409,14 @@
 - id: coconut-oil
   name: coconut oil
   allergens: [coconut]
-  description: Solid when cool, so it belongs only in hot, blended drinks.
+  description: Solid when cool, so it belongs only in hot drinks.
   gramsPerCup: 218
 
 - id: coconut-jelly
   name: coconut jelly
   aliases: [nata de coco]
   allergens: [coconut]
-  description: Chewy, translucent cubes sold in light syrup.
+  description: Chewy, translucent cubes sold in light syrup, and a choking hazard for young children.
   gramsPerCup: 200
 
 - id: tapioca-pearls
@@ -425,7 +428,7 @@
 - id: popping-boba
   name: popping boba
   aliases: [bursting boba]
-  description: Thin-skinned spheres of juice that need no cooking.
+  description: Thin-skinned spheres of juice that need no cooking; young children can choke on them.
   substituteIds: [coconut-jelly]
   gramsPerCup: 200
 
@@ -450,7 +453,7 @@
 - id: falooda-sev
   name: falooda sev
   aliases: [falooda noodles, cornstarch vermicelli]
-  description: Thin starch noodles that are boiled and then held in ice water.
+  description: Thin starch noodles that are boiled and then held in ice water; some brands are made of wheat.
   gramsPerCup: 100
 
 - id: gelatin
@@ -491,6 +494,13 @@
   aliases: [green gram]
   description: Small green beans that are boiled until they split before blending.
   gramsPerCup: 207
+
+- id: dried-soybeans
+  name: dried soybeans
+  aliases: [soybeans, soya beans]
+  allergens: [soy]
+  description: Hard yellow beans that need a long soak and must be boiled before they are safe to eat.
+  gramsPerCup: 186
 
 - id: white-beans
   name: white beans
@@ -620,6 +630,12 @@
   description: Amber dried fruit with a smoky, honeyed sweetness.
   gramsPerCup: 130
 
+- id: dried-hawthorn
+  name: dried hawthorn
+  aliases: [hawthorn berries, shan zha]
+  description: Tart, red-rimmed slices of a small apple-like fruit, sold in Chinese groceries.
+  gramsPerCup: 75
+
 - id: smoked-plums
   name: smoked plums
   aliases: [wumei]
@@ -678,7 +694,8 @@
 
 - id: maraschino-cherries
   name: maraschino cherries
-  aliases: [cocktail cherries, brandied cherries, amarena cherries]
+  aliases: [cocktail cherries, amarena cherries]
+  allergens: [sulfites]
   description: Dark ones suit stirred cocktails, and bright red ones suit sodas and shakes.
   gramsPerPiece: 5
   pieceNames: [cherry, cherries]
@@ -835,7 +852,7 @@
 - id: edible-cookie-dough
   name: edible cookie dough
   aliases: [cookie dough]
-  allergens: [gluten, milk, soy]
+  allergens: [gluten, egg, milk, soy]
   description: Buy dough labeled safe to eat raw, made with heat-treated flour.
   gramsPerCup: 240
 
@@ -963,6 +980,8 @@
   name: kombu
   aliases: [dried kelp]
   description: Dried seaweed that gives a savory broth and should come out before the boil.
+  gramsPerPiece: 6
+  pieceNames: [palm-size piece, palm-size pieces]
 
 - id: dried-shiitake-mushrooms
   name: dried shiitake mushrooms
@@ -975,7 +994,7 @@
   name: beef broth
   aliases: [beef stock, beef consommé]
   allergens: [celery]
-  description: Choose a clear, fat-free broth for drinks served cold.
+  description: Choose a clear, fat-free broth for drinks served cold; canned consommé often includes wheat and soy.
 
 - id: chicken-bone-broth
   name: chicken bone broth
@@ -997,15 +1016,3 @@
   name: olive oil
   aliases: [extra-virgin olive oil]
   description: A spoonful rounds out a savory blended drink.
-
-- id: dried-hawthorn
-  name: dried hawthorn
-  aliases: [hawthorn berries, shan zha]
-  description: Tart, red-rimmed slices of a small apple-like fruit, sold in Chinese groceries.
-
-- id: dried-soybeans
-  name: dried soybeans
-  aliases: [soybeans, soya beans]
-  allergens: [soy]
-  description: Hard yellow beans that need a long soak and must be boiled before they are safe to eat.
-  gramsPerCup: 186

@@ -15,23 +15,29 @@
   aliases: [rosemary sprig]
   description: A piney herb strong enough to scent a drink from the garnish alone.
   substituteIds: [thyme]
+  gramsPerPiece: 2
+  pieceNames: [sprig, sprigs]
 
 - id: thyme
   name: thyme
   aliases: [thyme sprig, lemon thyme]
   description: Small, savory leaves that suit honey, pear and lemon.
   substituteIds: [rosemary]
+  gramsPerPiece: 0.8
+  pieceNames: [sprig, sprigs]
 
 - id: sage
   name: sage
   aliases: [sage leaves, maramiya]
   description: An earthy, camphor-scented leaf that turns bitter if steeped for long.
+  gramsPerPiece: 0.5
+  pieceNames: [leaf, leaves]
 
 - id: cilantro
   name: cilantro
   aliases: [fresh coriander, coriander leaves]
   description: The tender stems carry as much citrusy flavor as the leaves.
-  gramsPerCup: 16
+  gramsPerCup: 40
 
 - id: parsley
   name: parsley
@@ -42,7 +48,7 @@
 - id: dill
   name: dill
   description: Feathery fronds that pair with cucumber, beet and cultured milk.
-  gramsPerCup: 9
+  gramsPerCup: 50
 
 - id: tarragon
   name: tarragon
@@ -54,6 +60,8 @@
   aliases: [perilla]
   description: A serrated Japanese leaf with notes of mint, basil and cumin.
   substituteIds: [mint, basil]
+  gramsPerPiece: 0.6
+  pieceNames: [leaf, leaves]
 
 - id: lemongrass
   name: lemongrass
@@ -66,6 +74,8 @@
   name: pandan leaves
   aliases: [pandan, screwpine leaves]
   description: Long blades that smell of vanilla and cooked rice, knotted before they are simmered.
+  gramsPerPiece: 5
+  pieceNames: [leaf, leaves]
 
 - id: curry-leaves
   name: curry leaves
@@ -77,12 +87,14 @@
   aliases: [melissa]
   description: A soft leaf of the mint family with a lemon scent and no sourness.
   substituteIds: [lemon-verbena, mint]
+  gramsPerCup: 25
 
 - id: lemon-verbena
   name: lemon verbena
   aliases: [verveine, cedrón]
   description: Narrow leaves that keep their intense lemon perfume even when dried.
   substituteIds: [lemon-balm]
+  gramsPerCup: 15
 
 - id: wheatgrass
   name: wheatgrass

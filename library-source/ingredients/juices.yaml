@@ -51,7 +51,7 @@
   name: apple cider
   aliases: [cloudy apple juice, sweet cider]
   parentId: apple-juice
-  description: Unfiltered, alcohol-free pressed apple juice with more body than the clear kind.
+  description: Unfiltered, alcohol-free apple juice with more body than the clear kind; buy it pasteurized for children.
   substituteIds: [apple-juice]
 
 - id: cranberry-juice

@@ -88,7 +88,7 @@
   name: sparkling apple cider
   aliases: [sparkling apple juice]
   description: Carbonated, alcohol-free apple juice for toasts and punches.
-  substituteIds: [alcohol-free-sparkling-wine]
+  substituteIds: [ginger-ale]
 
 - id: alcohol-free-sparkling-wine
   name: alcohol-free sparkling wine

@@ -62,7 +62,7 @@
 
 - id: pomelo
   name: pomelo
-  description: A very large, mild citrus whose firm pulp separates into beads.
+  description: A very large, mild citrus whose pulp separates into beads; like grapefruit, it can interact with some medicines.
   substituteIds: [grapefruit]
   gramsPerCup: 190
 
@@ -240,12 +240,6 @@
   aliases: [pineapple wedge, pineapple chunks]
   description: Raw pineapple turns dairy bitter on standing, so drink creamy blends right away.
   gramsPerCup: 165
-
-- id: pineapple-leaves
-  name: pineapple leaves
-  aliases: [pineapple fronds]
-  description: Pull these stiff garnishes from the center of the crown, where they are least damaged.
-  madeFromIds: [pineapple]
 
 - id: papaya
   name: papaya

@@ -62,7 +62,7 @@
 - id: nutmeg
   name: nutmeg
   aliases: [ground nutmeg, grated nutmeg]
-  description: Grate it from the whole seed directly over the drink.
+  description: Grate it from the whole seed directly over the drink, and sparingly, since it is toxic by the spoonful.
 
 - id: cloves
   name: cloves
@@ -138,6 +138,17 @@
   aliases: [caraway]
   description: Sharp, earthy seeds familiar from rye bread.
 
+- id: celery-seeds
+  name: celery seeds
+  allergens: [celery]
+  description: Tiny brown seeds with a warm, slightly bitter flavor far stronger than the stalk.
+
+- id: mustard-seeds
+  name: mustard seeds
+  aliases: [black mustard seeds, brown mustard seeds]
+  allergens: [mustard]
+  description: Small dark seeds that pop in hot fat and turn nutty instead of sharp.
+
 - id: ground-mustard
   name: ground mustard
   aliases: [mustard powder]
@@ -158,22 +169,32 @@
   name: sumac
   aliases: [ground sumac]
   description: A dark red, lemony spice; choose one without added salt.
+  gramsPerCup: 120
 
 - id: grains-of-selim
   name: grains of Selim
   aliases: [djar, Selim pepper]
   description: Smoky, resinous West African pods that flavor café Touba.
   substituteIds: [black-peppercorns]
+  gramsPerPiece: 0.6
+  pieceNames: [pod, pods]
 
 - id: dried-lime
   name: dried lime
   aliases: [black lime, loomi, noomi basra]
   description: A hollow, sun-dried lime with a sour, musty depth and bitter seeds.
+  gramsPerPiece: 5
+  pieceNames: [dried lime, dried limes]
 
 - id: dried-mint
   name: dried mint
   description: Earthier than fresh mint and traditional in salted yogurt drinks.
   substituteIds: [mint]
+
+- id: bay-leaves
+  name: bay leaves
+  aliases: [laurel leaves]
+  description: They give up their flavor slowly in a simmer and stay tough, so strain them out.
 
 - id: lemon-myrtle
   name: lemon myrtle
@@ -182,7 +203,7 @@
 
 - id: chaat-masala
   name: chaat masala
-  description: A sour, salty Indian blend built on dried mango and black salt.
+  description: A sour, salty Indian blend built on dried mango and black salt; its asafetida can include wheat.
 
 - id: pumpkin-pie-spice
   name: pumpkin pie spice
@@ -222,19 +243,3 @@
   name: orange flower water
   aliases: [orange blossom water]
   description: A heady distillate of bitter orange blossoms, used a few drops at a time.
-
-- id: celery-seeds
-  name: celery seeds
-  allergens: [celery]
-  description: Tiny brown seeds with a warm, slightly bitter flavor far stronger than the stalk.
-
-- id: mustard-seeds
-  name: mustard seeds
-  aliases: [black mustard seeds, brown mustard seeds]
-  allergens: [mustard]
-  description: Small dark seeds that pop in hot fat and turn nutty instead of sharp.
-
-- id: bay-leaves
-  name: bay leaves
-  aliases: [laurel leaves]
-  description: They give up their flavor slowly in a simmer and stay tough, so strain them out.

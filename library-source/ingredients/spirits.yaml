@@ -91,7 +91,6 @@
 - id: overproof-rum
   name: overproof rum
   aliases: [overproof white rum, Wray and Nephew]
-  parentId: rum
   abv: 63
   description: Very strong and flammable, so measure it carefully and keep it from flames.
 

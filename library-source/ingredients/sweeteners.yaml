@@ -297,6 +297,7 @@
 - id: lime-cordial
   name: lime cordial
   aliases: [sweetened lime juice, Rose's lime juice]
+  allergens: [sulfites]
   description: Sweetened lime with the bitter fragrance of its peel.
   preparation: Rub the zest of 4 limes into 150 g sugar, rest for 1 hour, stir in 150 ml lime juice until dissolved and strain. Keeps for 2 weeks refrigerated.
   madeFromIds: [lime, sugar]
@@ -309,6 +310,7 @@
 - id: blackcurrant-cordial
   name: blackcurrant cordial
   aliases: [Ribena, blackcurrant syrup, blackcurrant squash]
+  allergens: [sulfites]
   description: A bottled British concentrate to dilute with hot or cold water.
 
 - id: elderberry-syrup
@@ -343,6 +345,7 @@
 - id: chocolate-syrup
   name: chocolate syrup
   aliases: [chocolate sauce]
+  hasCaffeine: true
   description: A cocoa-based syrup that stays pourable in cold milk.
   preparation: Whisk 50 g cocoa powder, 200 g sugar and 180 ml water and simmer for 3 minutes. Keeps for 1 month refrigerated.
   madeFromIds: [cocoa-powder, sugar, water]

@@ -196,6 +196,15 @@
   allergens: [gluten]
   description: A black beer whose roasted barley tastes of coffee and cocoa.
 
+- id: foreign-extra-stout
+  name: foreign extra stout
+  aliases: [Guinness Foreign Extra, export stout]
+  parentId: stout
+  abv: 7.5
+  allergens: [gluten]
+  description: A strong, bittersweet stout that is popular in the Caribbean and West Africa.
+  substituteIds: [stout]
+
 - id: hard-cider
   name: hard cider
   aliases: [dry cider, alcoholic cider]
