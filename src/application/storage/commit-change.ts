@@ -22,7 +22,8 @@ export function createCommitChange(
   async function runCommit(deriveChange: (userData: UserData) => UserDataChange): Promise<void> {
     const userData = store.getState();
     const change = await validateChange(userData, deriveChange(userData));
-    await database.writeChange(change, () => store.setState((state) => applyChange(state, change)));
+    const updateState = prepareStateUpdate(userData, change);
+    await database.writeChange(change, () => store.setState(updateState));
 
     const releasedNames = photoReferences
       .applyChange(userData, change)
@@ -37,15 +38,23 @@ export function createCommitChange(
   };
 }
 
-function applyChange(state: AppState, change: ValidatedChange): Partial<AppState> {
+/** Copies `recipesById` at once, so that less work shares a frame with the render after it. */
+function prepareStateUpdate(
+  userData: UserData,
+  change: ValidatedChange,
+): (state: AppState) => Partial<AppState> {
   const { records, deletedRecipeIds } = change;
   const savedRecipes = [...change.savedRecipesById.values()];
   if (savedRecipes.length === 0 && deletedRecipeIds.length === 0) {
-    return records;
+    return () => records;
   }
-  const recipesById = new Map(state.recipesById);
+  const recipesById = new Map(userData.recipesById);
   deletedRecipeIds.forEach((id) => recipesById.delete(id));
   savedRecipes.forEach((recipe) => recipesById.set(recipe.id, recipe));
-  const recipeIndex = updateRecipeIndex(state.recipeIndex, savedRecipes, deletedRecipeIds);
-  return { ...records, recipesById, recipeIndex };
+  // The index comes from the later state, because reloadLibrary can replace it during the write.
+  return ({ recipeIndex }) => ({
+    ...records,
+    recipesById,
+    recipeIndex: updateRecipeIndex(recipeIndex, savedRecipes, deletedRecipeIds),
+  });
 }
