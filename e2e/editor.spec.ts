@@ -94,7 +94,7 @@ test('dragging a handle reorders the ingredients', async ({ page }) => {
 
   await page.mouse.move(x + 20, y + 20);
   await page.mouse.down();
-  await page.waitForTimeout(200);
+  await page.waitForTimeout(1000);
   await page.mouse.move(x + 20, y + 200, { steps: 20 });
   await page.mouse.up();
 

@@ -35,6 +35,10 @@ const browserPhotoStorage: PhotoStorage = {
     return blob === undefined ? null : new Uint8Array(await blob.arrayBuffer());
   },
 
+  async getByteCount(fileName: string): Promise<number> {
+    return (await get<Blob>(fileName, store))?.size ?? 0;
+  },
+
   writeBytes(fileName: string, bytes: Uint8Array): Promise<void> {
     return storeBlob(fileName, new Blob([bytes.slice()], { type: JPEG_MIME_TYPE }));
   },

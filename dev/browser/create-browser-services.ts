@@ -28,5 +28,9 @@ export async function createBrowserServices(): Promise<AppServices> {
     loadLibrary,
     generateId: randomUUID,
     playTimerAlert,
+    setNativeColorScheme: (colorScheme) => {
+      document.documentElement.style.colorScheme =
+        colorScheme === 'system' ? 'light dark' : colorScheme;
+    },
   };
 }

@@ -27,6 +27,10 @@ export class FakePhotoStorage implements PhotoStorage {
     return this.files.get(fileName) ?? null;
   }
 
+  async getByteCount(fileName: string): Promise<number> {
+    return this.files.get(fileName)?.length ?? 0;
+  }
+
   async writeBytes(fileName: string, bytes: Uint8Array): Promise<void> {
     if (this.remainingWriteCount === 0) {
       throw new StorageFullError(`No disk space to write ${fileName}`);

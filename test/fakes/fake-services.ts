@@ -21,6 +21,7 @@ export interface FakeServices extends AppServices {
   /** The result of `loadLibrary`, which throws when this is null. */
   library: Library | null;
   timerAlertCount: number;
+  nativeColorScheme: string;
 }
 
 export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeServices {
@@ -37,6 +38,7 @@ export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeS
     zipArchiver: jszipArchiver,
     library: { updatedAt: '2026-06-01T12:00:00.000Z', recipes: [], ingredients: [] },
     timerAlertCount: 0,
+    nativeColorScheme: 'system',
     loadLibrary(): Library {
       if (services.library === null) {
         throw new Error('services.library is null');
@@ -49,6 +51,9 @@ export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeS
     },
     playTimerAlert(): void {
       services.timerAlertCount += 1;
+    },
+    setNativeColorScheme(colorScheme): void {
+      services.nativeColorScheme = colorScheme;
     },
     ...overrides,
   };

@@ -134,6 +134,17 @@ test.each([0, 0.4, 0.8])('leaves no file when aborted at progress %d', async (ab
   expect(app.services.exportStorage.files.size).toBe(0);
 });
 
+test('refuses oversized photos before reading any', async () => {
+  const app = await createTestApp(buildFullData());
+  jest.spyOn(app.services.photoStorage, 'getByteCount').mockResolvedValue(2 * 1024 ** 3);
+  const readBytes = jest.spyOn(app.services.photoStorage, 'readBytes');
+
+  const backup = createBackup(app, ignoreProgress);
+
+  await expect(backup).rejects.toMatchObject({ name: 'BackupTooLargeError', limit: 'archive' });
+  expect(readBytes).not.toHaveBeenCalled();
+});
+
 test.each(['archive', 'data'] as const)('writes no backup past the %s limit', async (limit) => {
   jest.replaceProperty(MAX_BACKUP_BYTE_COUNTS, limit, 1000);
   const app = await createTestApp(buildFullData());

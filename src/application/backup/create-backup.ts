@@ -61,7 +61,7 @@ export async function createBackup(
   }
 }
 
-function writeBackupFile(
+async function writeBackupFile(
   { exportStorage, photoStorage, zipArchiver }: AppServices,
   { manifest, data }: BackupSnapshot,
   onProgress: ProgressListener,
@@ -70,7 +70,13 @@ function writeBackupFile(
   // One step for each photo, and one for completing the archive.
   const addProgress = startProgress(manifest.counts.photos + 1, onProgress, signal);
   const dataBytes = encodeJson(data);
+  const photoFileNames = [...collectPhotoFileNames(data.recipes)];
+  const photoByteCounts = await Promise.all(
+    photoFileNames.map((fileName) => photoStorage.getByteCount(fileName)),
+  );
+  const contentByteCount = photoByteCounts.reduce((sum, count) => sum + count, dataBytes.length);
   assertWithinLimit('data', dataBytes.length);
+  assertWithinLimit('archive', contentByteCount);
 
   async function readPhoto(fileName: string): Promise<Uint8Array> {
     const bytes = await photoStorage.readBytes(fileName);
@@ -84,7 +90,7 @@ function writeBackupFile(
   const sources: ZipSource[] = [
     { path: MANIFEST_PATH, readBytes: () => Promise.resolve(encodeJson(manifest)) },
     { path: DATA_PATH, readBytes: () => Promise.resolve(dataBytes) },
-    ...[...collectPhotoFileNames(data.recipes)].map((fileName) => ({
+    ...photoFileNames.map((fileName) => ({
       path: PHOTO_DIRECTORY + fileName,
       readBytes: () => readPhoto(fileName),
     })),
@@ -95,7 +101,7 @@ function writeBackupFile(
     await zipArchiver.writeArchive(sources, (chunk) => {
       throwIfAborted(signal);
       byteCount += chunk.length;
-      // Entries are not compressed, so this also limits the unpacked size.
+      // The zip headers can take content that is within the limit past it.
       assertWithinLimit('archive', byteCount);
       writeChunk(chunk);
     });

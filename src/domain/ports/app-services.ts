@@ -1,4 +1,5 @@
 import type { Library } from '@domain/recipes/library';
+import type { Settings } from '@domain/settings/settings';
 
 import type { ExportStorage } from './export-storage';
 import type { FilePicker } from './file-picker';
@@ -24,4 +25,6 @@ export interface AppServices {
   generateId(): string;
   /** Plays the timer chime and vibrates. */
   playTimerAlert(): void;
+  /** Applies the Appearance setting to native views, such as the pickers and the share sheet. */
+  setNativeColorScheme(colorScheme: Settings['colorScheme']): void;
 }

@@ -18,6 +18,8 @@ export interface PhotoStorage {
   getUri(fileName: string): string;
   /** Resolves to null when the file does not exist. */
   readBytes(fileName: string): Promise<Uint8Array | null>;
+  /** Resolves to 0 when the file does not exist. */
+  getByteCount(fileName: string): Promise<number>;
   writeBytes(fileName: string, bytes: Uint8Array): Promise<void>;
   /** Does nothing when the file does not exist. */
   remove(fileName: string): Promise<void>;

@@ -27,7 +27,7 @@ export const ingredientLineSchema = z.object({
 });
 
 /** The fields that built-in and personal recipes share. */
-export const recipeContentSchema = z.object({
+const recipeContentSchema = z.object({
   name: z.string().trim().min(1).max(RECIPE_LIMITS.maxNameLength),
   category: categoryIdSchema,
   tags: z.array(z.string()),

@@ -31,11 +31,14 @@ function sumQuantities(a: Quantity, b: Quantity): Quantity | null {
   return { amount: milliliters / MILLILITERS_PER_UNIT[unit], unit };
 }
 
-/** Adds `addedQuantity` to the quantity that it is convertible to, or appends it. */
+/** Adds `addedQuantity` to the quantity that it is convertible to, or lists it beside the others. */
 export function addQuantity(quantities: readonly Quantity[], addedQuantity: Quantity): Quantity[] {
   const sums = quantities.map((quantity) => sumQuantities(quantity, addedQuantity));
   if (sums.every((sum) => sum === null)) {
-    return [...quantities, addedQuantity];
+    // A count has no unit, so it reads well only in front: "6 + 1 slice".
+    return addedQuantity.unit === 'piece'
+      ? [addedQuantity, ...quantities]
+      : [...quantities, addedQuantity];
   }
   return quantities.map((quantity, index) => sums[index] ?? quantity);
 }

@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
+import { Appearance } from 'react-native';
 
 import type { AppServices } from '@domain/ports/app-services';
 import { jszipArchiver } from '@infrastructure/zip/jszip-archiver';
@@ -28,5 +29,7 @@ export function createDeviceServices(): AppServices {
     loadLibrary,
     generateId: randomUUID,
     playTimerAlert,
+    setNativeColorScheme: (colorScheme) =>
+      Appearance.setColorScheme(colorScheme === 'system' ? 'unspecified' : colorScheme),
   };
 }

@@ -31,6 +31,11 @@ export const devicePhotoStorage: PhotoStorage = {
     return file.exists ? file.bytes() : null;
   },
 
+  async getByteCount(fileName: string): Promise<number> {
+    const file = new File(photoDirectory, fileName);
+    return file.exists ? file.size : 0;
+  },
+
   writeBytes(fileName: string, bytes: Uint8Array): Promise<void> {
     // On Android, File.write ignores a short write of a Uint8Array. A file handle does not.
     return writeAtomically(new File(photoDirectory, fileName), (temporaryFile) =>

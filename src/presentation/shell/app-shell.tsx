@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useStore } from 'zustand';
 
@@ -23,6 +23,9 @@ function RenderErrorScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
 
 export function AppShell({ app }: { app: AppContext }): ReactNode {
   const colorScheme = useStore(app.store, (state) => state.settings.colorScheme);
+
+  useEffect(() => app.services.setNativeColorScheme(colorScheme), [app, colorScheme]);
+
   return (
     <AppProvider value={app}>
       <ThemeProvider preference={colorScheme}>

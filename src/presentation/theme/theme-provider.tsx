@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
@@ -21,6 +22,7 @@ export function ThemeProvider({ preference, children }: ThemeProviderProps): Rea
   return (
     <ThemeContext value={theme}>
       <StatusBar style={theme.statusBarStyle} />
+      <NavigationBar style={theme.statusBarStyle} />
       {children}
     </ThemeContext>
   );

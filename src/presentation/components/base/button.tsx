@@ -20,7 +20,7 @@ interface ButtonProps extends TouchableProps {
   label: string;
   variant?: keyof typeof LABEL_COLORS;
   size?: 'regular' | 'compact';
-  icon?: IconName;
+  icon?: IconName | undefined;
   /** Replaces the icon with a spinner and ignores presses. */
   isBusy?: boolean;
 }

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { ColorName } from '@presentation/theme/colors';
 import { createThemedStyles } from '@presentation/theme/theme';
-import { RADII, SPACING } from '@presentation/theme/tokens';
+import { RADII, SIZES, SPACING } from '@presentation/theme/tokens';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -66,7 +66,7 @@ export function CheckboxChip({ label, isChecked, onPress }: CheckboxChipProps): 
 const useStyles = createThemedStyles((colors) => ({
   target: { maxWidth: '100%', paddingVertical: SPACING.xs },
   chip: {
-    flexGrow: 1,
+    minHeight: SIZES.touchTarget - 2 * SPACING.xs,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -8,7 +8,10 @@ import { SIZES, SPACING } from '@presentation/theme/tokens';
 import { Artwork } from './artwork';
 import { Text } from './text';
 
-const MAX_ARTWORK_DIAMETER = 168;
+/** The window height below which full-size artwork would push the buttons off the screen. */
+const SHORT_WINDOW_HEIGHT = 700;
+const REGULAR_LAYOUT = { diameter: 168, paddingTop: 40 };
+const SHORT_LAYOUT = { diameter: 96, paddingTop: 0 };
 
 interface EmptyStateProps {
   artwork: ArtworkName;
@@ -20,13 +23,12 @@ interface EmptyStateProps {
 
 export function EmptyState({ artwork, title, message, children }: EmptyStateProps): ReactNode {
   const { height } = useWindowDimensions();
+  const { diameter, paddingTop } = height < SHORT_WINDOW_HEIGHT ? SHORT_LAYOUT : REGULAR_LAYOUT;
   // The artwork would push the text and the buttons behind the keyboard.
   const hasArtwork = useKeyboardState((keyboard) => !keyboard.isVisible);
   return (
-    <View style={[styles.container, hasArtwork && { paddingTop: height / 20 }]}>
-      {hasArtwork && (
-        <Artwork name={artwork} diameter={Math.min(MAX_ARTWORK_DIAMETER, height / 5)} />
-      )}
+    <View style={[styles.container, hasArtwork && { paddingTop }]}>
+      {hasArtwork && <Artwork name={artwork} diameter={diameter} />}
       <View style={styles.text}>
         <Text role="heading" variant="subtitle" style={styles.centered}>
           {title}
@@ -49,6 +51,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.xl,
   },
-  text: { gap: SPACING.sm, paddingVertical: SPACING.sm },
+  text: { gap: SPACING.xs, paddingVertical: SPACING.xs },
   centered: { textAlign: 'center' },
 });

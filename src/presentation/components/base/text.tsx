@@ -19,7 +19,13 @@ export function Text({ variant = 'body', color = 'text', style, ...props }: Text
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_SCALED_FONT_SIZE / textStyle.fontSize}
-      style={[textStyle, { color: colors[color] }, style]}
+      style={[
+        textStyle,
+        { color: colors[color] },
+        // iOS shrinks the font to 4 points when rounding leaves the frame just below lineHeight.
+        props.adjustsFontSizeToFit && { minHeight: textStyle.lineHeight + 1 },
+        style,
+      ]}
       {...props}
     />
   );

@@ -3,6 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon } from '@presentation/components/base/icon';
 import { Text } from '@presentation/components/base/text';
+import { useAnnouncement } from '@presentation/hooks/use-announcement';
 import { createThemedStyles } from '@presentation/theme/theme';
 import { RADII, SIZES, SPACING } from '@presentation/theme/tokens';
 
@@ -13,12 +14,13 @@ interface FieldMessageProps {
 
 export function FieldMessage({ message, severity = 'error' }: FieldMessageProps): ReactNode {
   const styles = useFieldStyles();
+  useAnnouncement(message);
   if (message === undefined) {
     return null;
   }
   const isError = severity === 'error';
   return (
-    <View accessible role="alert" aria-label={message} aria-live="polite" style={styles.message}>
+    <View accessible role="alert" aria-label={message} style={styles.message}>
       <Icon
         name={isError ? 'alert-circle' : 'warning'}
         size="sm"

@@ -47,7 +47,9 @@ export function OutlinedInput({
 
 const styles = StyleSheet.create({
   multiline: {
-    minHeight: SIZES.field * 1.75,
+    minHeight: SIZES.field * 1.5,
+    // A taller input would not fit above the keyboard of a small phone.
+    maxHeight: SIZES.field * 3.5,
     paddingVertical: SPACING.md,
     textAlignVertical: 'top',
   },

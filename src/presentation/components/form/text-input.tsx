@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import {
+  Platform,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
@@ -20,6 +21,9 @@ export function TextInput({ style, ...props }: TextInputProps): ReactNode {
     <NativeTextInput
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
+      selectionHandleColor={colors.primary}
+      // iOS derives the caret from this, while Android would paint the selection opaque.
+      selectionColor={Platform.select({ ios: colors.primary })}
       keyboardAppearance={colorScheme}
       style={[styles.input, style]}
       {...props}

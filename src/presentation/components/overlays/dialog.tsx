@@ -1,6 +1,6 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Artwork } from '@presentation/components/base/artwork';
 import { Card } from '@presentation/components/base/card';
 import { Text } from '@presentation/components/base/text';
+import { useAnnouncement } from '@presentation/hooks/use-announcement';
 import type { ArtworkName } from '@presentation/images/artwork';
 import { SCRIM_COLOR } from '@presentation/theme/colors';
 import { DURATIONS_MS, RADII, SIZES, SPACING } from '@presentation/theme/tokens';
@@ -34,11 +35,13 @@ export function Dialog({ title, message, artwork, onClose, children }: DialogPro
   const textStyle = artwork !== undefined && styles.centeredText;
 
   useOverlay(onClose);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
 
   return (
     <Portal hostName={DIALOG_HOST_NAME}>
       <Animated.View
+        accessibilityViewIsModal
+        onAccessibilityEscape={onClose}
         entering={FadeIn.duration(DURATIONS_MS.short)}
         style={[StyleSheet.absoluteFill, styles.scrim]}
       >
@@ -51,7 +54,7 @@ export function Dialog({ title, message, artwork, onClose, children }: DialogPro
               { paddingTop: insets.top + SPACING.lg, paddingBottom: insets.bottom + SPACING.lg },
             ]}
           >
-            <Card role="dialog" aria-modal onAccessibilityEscape={onClose} style={styles.dialog}>
+            <Card role="dialog" style={styles.dialog}>
               {artwork !== undefined && <Artwork name={artwork} diameter={ARTWORK_DIAMETER} />}
               <View style={styles.text}>
                 <Text role="heading" variant="subtitle" style={textStyle}>

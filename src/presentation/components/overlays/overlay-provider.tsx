@@ -12,6 +12,7 @@ import {
   type SetStateAction,
 } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import Toast from 'react-native-toast-message';
 
 export const DIALOG_HOST_NAME = 'dialog';
 
@@ -43,7 +44,9 @@ export function useOverlay(onClose: () => void): void {
   });
 
   useEffect(() => {
+    // Both would cover the overlay's controls.
     Keyboard.dismiss();
+    Toast.hide();
     setOverlayCount?.((count) => count + 1);
     return () => setOverlayCount?.((count) => count - 1);
   }, [setOverlayCount]);

@@ -3,6 +3,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -10,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@presentation/components/base/icon-button';
 import { Text } from '@presentation/components/base/text';
+import { useAnnouncement } from '@presentation/hooks/use-announcement';
 import { SCRIM_COLOR } from '@presentation/theme/colors';
 import { createThemedStyles } from '@presentation/theme/theme';
 import { DURATIONS_MS, RADII, SPACING } from '@presentation/theme/tokens';
@@ -32,6 +34,11 @@ function Backdrop({ style, ...props }: BottomSheetBackdropProps): ReactNode {
   );
 }
 
+/** The default background is a screen reader element named "Bottom Sheet". */
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={style} />;
+}
+
 interface SheetProps {
   title: string;
   onClose: () => void;
@@ -48,7 +55,12 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const modalRef = useRef<BottomSheetModal>(null);
 
   useOverlay(onClose);
-  useEffect(() => modalRef.current?.present(), []);
+  useAnnouncement(title);
+  useEffect(() => {
+    const modal = modalRef.current;
+    modal?.present();
+    return () => modal?.dismiss();
+  }, []);
 
   function handleDismiss(): void {
     // onDismiss also fires after the closing animation that follows an unmount.
@@ -64,6 +76,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
       accessible={false}
       animationConfigs={ANIMATION_CONFIG}
       backdropComponent={Backdrop}
+      backgroundComponent={Background}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
       maxDynamicContentSize={height - insets.top - SPACING.xl}
@@ -71,7 +84,11 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
       style={{ marginHorizontal: pageMargin - SPACING.lg }}
     >
       <BottomSheetScrollView>
-        <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
+        <View
+          collapsable={false}
+          onAccessibilityEscape={onClose}
+          style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+        >
           <View style={styles.header}>
             <Text role="heading" variant="subtitle" numberOfLines={2} style={styles.title}>
               {title}
@@ -91,6 +108,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     borderRadius: RADII.sheet,
     borderWidth: 1,
+    pointerEvents: 'none',
   },
   handle: { width: 36, backgroundColor: colors.outline },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },

@@ -70,6 +70,8 @@ function ToastCard({ title, message, isError = false, action }: ToastContent): R
       </View>
       {action !== undefined && (
         <Touchable
+          // The toast's swipe gesture would otherwise take a tap that moves by 2 points.
+          cancelable={false}
           onPress={() => {
             Toast.hide();
             action.onPress();

@@ -7,6 +7,7 @@ import { CATEGORY_LABELS, type CategoryId } from '@domain/recipes/category';
 import { formatCount } from '@domain/text/format-count';
 import { CategoryGradient } from '@presentation/components/base/category-gradient';
 import { Text } from '@presentation/components/base/text';
+import { useAnnouncement } from '@presentation/hooks/use-announcement';
 import { CATEGORY_IMAGES } from '@presentation/images/recipe-images';
 import { CATEGORY_COLORS } from '@presentation/theme/colors';
 import { RADII, SPACING } from '@presentation/theme/tokens';
@@ -24,6 +25,8 @@ export function CategoryHero({ category, recipeCount }: CategoryHeroProps): Reac
   const { pageMargin, contentWidth, hasLargeText } = usePageLayout();
   const labelStyle = { color: CATEGORY_COLORS[category].label };
   const imageSize = Math.min(HERO_HEIGHT - SPACING.sm, contentWidth * 0.42);
+  const countText = formatCount(recipeCount, 'drink');
+  useAnnouncement(countText);
   return (
     <CategoryGradient
       category={category}
@@ -49,9 +52,7 @@ export function CategoryHero({ category, recipeCount }: CategoryHeroProps): Reac
       <Text role="heading" variant="title" style={labelStyle}>
         {CATEGORY_LABELS[category]}
       </Text>
-      <Text aria-live="polite" style={labelStyle}>
-        {formatCount(recipeCount, 'drink')}
-      </Text>
+      <Text style={labelStyle}>{countText}</Text>
     </CategoryGradient>
   );
 }

@@ -59,7 +59,7 @@ export function CollectionRecipePickerScreen({
   const name = nameFilter.trim();
 
   return (
-    <Screen>
+    <Screen hasTextInput>
       <StackHeader title="Choose recipes">
         <Button label="Done" size="compact" onPress={() => navigation.goBack()} />
       </StackHeader>

@@ -34,7 +34,11 @@ export function FavoriteRow({ recipe, onRemove }: FavoriteRowProps): ReactNode {
   const swipeableRef = useRef<SwipeableMethods>(null);
 
   // The list recycles a swiped row for another recipe.
-  useLayoutEffect(() => swipeableRef.current?.reset(), [recipe.id]);
+  useLayoutEffect(() => {
+    swipeableRef.current?.reset();
+    // reset leaves the indicator opaque.
+    swipeableRef.current?.close();
+  }, [recipe.id]);
 
   return (
     <Swipeable

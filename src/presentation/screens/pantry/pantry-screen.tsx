@@ -26,7 +26,7 @@ export function PantryScreen({ navigation }: ScreenProps<'Pantry'>): ReactNode {
   ];
 
   return (
-    <Screen>
+    <Screen hasTextInput>
       <StackHeader title="What can I make?">
         <IconButton
           icon="cart-outline"

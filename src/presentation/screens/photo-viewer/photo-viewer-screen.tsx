@@ -10,6 +10,7 @@ import { Pager } from '@presentation/components/layout/pager';
 import { Screen } from '@presentation/components/layout/screen';
 import { MissingRecipe } from '@presentation/components/recipes/missing-recipe';
 import { PhotoImage } from '@presentation/components/recipes/recipe-image';
+import { useAnnouncement } from '@presentation/hooks/use-announcement';
 import { useRecipe } from '@presentation/hooks/use-recipe';
 import type { ScreenProps } from '@presentation/navigation/routes';
 import { ThemeContext, THEMES } from '@presentation/theme/theme';
@@ -18,6 +19,7 @@ export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>): ReactN
   const insets = useSafeAreaInsets();
   const recipe = useRecipe(route.params.recipeId);
   const [photoIndex, setPhotoIndex] = useState(route.params.photoIndex);
+  useAnnouncement(`Photo ${photoIndex + 1}`);
   if (recipe === undefined) {
     return <MissingRecipe />;
   }
@@ -27,7 +29,7 @@ export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>): ReactN
       <StatusBar style="light" />
       <Screen>
         <StackHeader isTask title={recipe.name}>
-          <Text aria-live="polite" variant="label" color="textSecondary">
+          <Text variant="label" color="textSecondary">
             {photoIndex + 1} of {photos.length}
           </Text>
         </StackHeader>

@@ -1,13 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getRecipePhotos, isPersonalRecipe, type Recipe } from '@domain/recipes/recipe';
-import { Button } from '@presentation/components/base/button';
 import { CollapsingHeader } from '@presentation/components/layout/collapsing-header';
-import { Footer } from '@presentation/components/layout/footer';
 import { KeepScreenAwake } from '@presentation/components/layout/keep-screen-awake';
 import { Screen } from '@presentation/components/layout/screen';
 import { FavoriteButton } from '@presentation/components/recipes/favorite-button';
@@ -22,19 +19,18 @@ import { usePageLayout } from '@presentation/theme/use-page-layout';
 import { BuiltInRecipeMenu } from './built-in-recipe-menu';
 import { IngredientSection } from './ingredient-section';
 import { PersonalRecipeMenu } from './personal-recipe-menu';
+import { RecipeFooter } from './recipe-footer';
 import { RecipeHero } from './recipe-hero';
 import { RecipeNotes } from './recipe-notes';
 import { RecipeOverview } from './recipe-overview';
 import { SimilarDrinks } from './similar-drinks';
 import { StepSection } from './step-section';
 import { useHeroScroll } from './use-hero-scroll';
-import { usePdfExport } from './use-pdf-export';
 
 const HERO_HEIGHT_FRACTION = 0.36;
 
 function RecipeDetail({ recipe }: { recipe: Recipe }): ReactNode {
   const styles = useStyles();
-  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { pageMargin } = usePageLayout();
   const heroHeight = Math.round(useWindowDimensions().height * HERO_HEIGHT_FRACTION);
@@ -42,7 +38,6 @@ function RecipeDetail({ recipe }: { recipe: Recipe }): ReactNode {
     heroHeight - RADII.sheet - SIZES.header,
   );
   const [servings, setServings] = useState(recipe.servings);
-  const { isExporting, exportPdf } = usePdfExport(recipe, servings);
   const hasPhotos = getRecipePhotos(recipe).length > 0;
 
   return (
@@ -70,22 +65,7 @@ function RecipeDetail({ recipe }: { recipe: Recipe }): ReactNode {
           <SimilarDrinks recipe={recipe} />
         </View>
       </Animated.ScrollView>
-      <Footer>
-        <Button
-          label="Step by step"
-          icon="play"
-          onPress={() => navigation.navigate('StepMode', { recipeId: recipe.id, servings })}
-          style={styles.primaryAction}
-        />
-        <Button
-          label="Export PDF"
-          icon="share-outline"
-          variant="secondary"
-          isBusy={isExporting}
-          onPress={exportPdf}
-          style={styles.secondaryAction}
-        />
-      </Footer>
+      <RecipeFooter recipe={recipe} servings={servings} />
     </Screen>
   );
 }
@@ -109,6 +89,4 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
   },
-  primaryAction: { flexGrow: 4, flexShrink: 1 },
-  secondaryAction: { flexGrow: 1, flexShrink: 1 },
 }));

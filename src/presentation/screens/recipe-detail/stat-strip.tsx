@@ -66,7 +66,7 @@ export function StatStrip({ recipe, strengthPercent }: StatStripProps): ReactNod
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  strip: { gap: SPACING.sm, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.md },
+  strip: { gap: SPACING.xs, paddingHorizontal: SPACING.xs, paddingVertical: SPACING.md },
   row: { flexDirection: 'row' },
   stat: { flexGrow: 1, flexShrink: 1, minWidth: '24%', alignItems: 'center', gap: 2 },
   centered: { textAlign: 'center' },

@@ -1,8 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import type { EditorDraft } from '@domain/editor/editor-draft';
 import { getFormIssueMessage } from '@domain/editor/form-messages';
@@ -40,32 +38,26 @@ export function RecipeForm({ draft, isResumed, onSaved }: RecipeFormProps): Reac
   return (
     <FormProvider {...form}>
       <FocusTrackerContext value={focusTracker}>
-        <Screen>
-          <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-            <EditorHeader
-              baseRecipe={draft.baseRecipe}
-              autosave={autosave}
-              isResumed={isResumed}
-              isImportingPhotos={photoImport.isImporting}
-              onSaved={onSaved}
-            />
-            <FormRows
-              header={
-                <>
-                  <PhotosField photoImport={photoImport} />
-                  <BasicFields recipeId={draft.baseRecipe?.id} />
-                </>
-              }
-              footer={<DetailFields />}
-            />
-            <SuggestionBar />
-          </KeyboardAvoidingView>
+        <Screen hasTextInput>
+          <EditorHeader
+            baseRecipe={draft.baseRecipe}
+            autosave={autosave}
+            isResumed={isResumed}
+            isImportingPhotos={photoImport.isImporting}
+            onSaved={onSaved}
+          />
+          <FormRows
+            header={
+              <>
+                <PhotosField photoImport={photoImport} />
+                <BasicFields recipeId={draft.baseRecipe?.id} />
+              </>
+            }
+            footer={<DetailFields />}
+          />
+          <SuggestionBar />
         </Screen>
       </FocusTrackerContext>
     </FormProvider>
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-});

@@ -1,5 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { createMatchDescriber } from '@domain/search/describe-match';
 import type { SearchQuery } from '@domain/search/search-query';
@@ -7,6 +6,7 @@ import { searchRecipes, type SearchResult } from '@domain/search/search-recipes'
 import { formatCount, formatInteger } from '@domain/text/format-count';
 import { SectionHeader } from '@presentation/components/base/section-header';
 import { PageList } from '@presentation/components/layout/page-list';
+import { useAnnouncement } from '@presentation/hooks/use-announcement';
 import { useAppState } from '@presentation/hooks/use-app';
 
 import { NoResults } from './no-results';
@@ -32,36 +32,27 @@ export function SearchResults({
   const recipeIndex = useAppState((state) => state.recipeIndex);
   const result = searchRecipes(recipeIndex, query);
   const describeMatch = createMatchDescriber(recipeIndex.catalog, query);
+  const countText = formatResultCount(result);
+  useAnnouncement(countText);
 
+  if (result.totalCount === 0) {
+    return (
+      <NoResults
+        query={query}
+        unfilteredCount={result.unfilteredCount}
+        onQueryChange={onQueryChange}
+      />
+    );
+  }
   return (
-    <>
-      <Announcement text={formatResultCount(result)} />
-      {result.totalCount === 0 ? (
-        <NoResults
-          query={query}
-          unfilteredCount={result.unfilteredCount}
-          onQueryChange={onQueryChange}
-        />
-      ) : (
-        <PageList
-          scrollResetKey={query}
-          data={result.entries}
-          keyExtractor={({ recipe }) => recipe.id}
-          renderItem={({ item }) => (
-            <SearchResultRow
-              recipe={item.recipe}
-              match={describeMatch(item)}
-              onOpen={onOpenResult}
-            />
-          )}
-          ListHeaderComponent={<SectionHeader title={formatResultCount(result)} />}
-        />
+    <PageList
+      scrollResetKey={query}
+      data={result.entries}
+      keyExtractor={({ recipe }) => recipe.id}
+      renderItem={({ item }) => (
+        <SearchResultRow recipe={item.recipe} match={describeMatch(item)} onOpen={onOpenResult} />
       )}
-    </>
+      ListHeaderComponent={<SectionHeader title={countText} />}
+    />
   );
-}
-
-function Announcement({ text }: { text: string }): null {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
-  return null;
 }

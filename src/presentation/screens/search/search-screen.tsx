@@ -74,7 +74,7 @@ export function SearchScreen({
   }
 
   return (
-    <Screen>
+    <Screen hasTextInput>
       <TabHeader title="Search" />
       <PageSection style={{ paddingBottom: 0 }}>
         <SegmentedControl

@@ -68,7 +68,7 @@ export function ShoppingListScreen({ navigation }: ScreenProps<'ShoppingList'>):
   }
 
   return (
-    <Screen>
+    <Screen hasTextInput>
       <StackHeader title="Shopping list">
         {boughtCount < shoppingList.length && (
           <IconButton icon="share-outline" label="Share list" onPress={shareList} />

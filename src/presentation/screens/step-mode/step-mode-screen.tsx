@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Recipe } from '@domain/recipes/recipe';
 import { formatCount } from '@domain/text/format-count';
@@ -14,6 +14,7 @@ import { Screen } from '@presentation/components/layout/screen';
 import { ConfirmDialog } from '@presentation/components/overlays/confirm-dialog';
 import { Sheet } from '@presentation/components/overlays/sheet';
 import { MissingRecipe } from '@presentation/components/recipes/missing-recipe';
+import { useAnnouncement } from '@presentation/hooks/use-announcement';
 import { useLeaveConfirmation } from '@presentation/hooks/use-leave-confirmation';
 import { useAmountOptions, useRecipe } from '@presentation/hooks/use-recipe';
 import type { ScreenProps } from '@presentation/navigation/routes';
@@ -35,10 +36,7 @@ function StepMode({ recipe, servings }: { recipe: Recipe; servings: number }): R
   const stepCount = recipe.steps.length;
   const currentStep = recipe.steps[pageIndex];
 
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(currentStep ?? 'Cheers!'),
-    [currentStep],
-  );
+  useAnnouncement(currentStep ?? 'Cheers!');
 
   return (
     <Screen>

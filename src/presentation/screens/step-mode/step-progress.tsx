@@ -56,7 +56,7 @@ export function StepProgress({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  section: { paddingTop: SPACING.xs, paddingBottom: 0 },
+  section: { paddingBottom: SPACING.xs },
   segments: { flexDirection: 'row', gap: SPACING.xs, overflow: 'hidden' },
   segment: {
     flex: 1,

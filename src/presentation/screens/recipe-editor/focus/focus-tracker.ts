@@ -11,7 +11,7 @@ interface VerticalBounds {
   bottom: number;
 }
 
-export interface ScrollContainer {
+interface ScrollContainer {
   viewport: View;
   scrollBy: (distance: number) => void;
 }

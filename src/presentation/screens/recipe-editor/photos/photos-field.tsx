@@ -8,6 +8,7 @@ import { Card } from '@presentation/components/base/card';
 import { Icon, type IconName } from '@presentation/components/base/icon';
 import { Text } from '@presentation/components/base/text';
 import { Touchable, type TouchableProps } from '@presentation/components/base/touchable';
+import { useAnnouncement } from '@presentation/hooks/use-announcement';
 import { useApp } from '@presentation/hooks/use-app';
 import { createThemedStyles } from '@presentation/theme/theme';
 import { RADII, SPACING } from '@presentation/theme/tokens';
@@ -36,10 +37,12 @@ function SourceButton({ icon, label, ...props }: SourceButtonProps): ReactNode {
 function CameraDeniedCard(): ReactNode {
   const styles = useStyles();
   const { photoPicker } = useApp().services;
+  const title = 'Camera access is off';
+  useAnnouncement(title);
   return (
-    <Card role="alert" aria-live="polite" style={styles.deniedCard}>
+    <Card role="alert" style={styles.deniedCard}>
       <View>
-        <Text variant="rowTitle">Camera access is off</Text>
+        <Text variant="rowTitle">{title}</Text>
         <Text variant="caption" color="textSecondary">
           Turn it on in Settings, or choose a photo from your library.
         </Text>

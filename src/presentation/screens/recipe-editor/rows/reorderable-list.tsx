@@ -49,9 +49,9 @@ export function ReorderableList({ items, header, footer }: ReorderableListProps)
   }
 
   function handleDragEnd({ from, to }: DragEndParams<ListItem>): void {
-    const actualOffset = items[from]?.moveBy?.(to - from);
-    // A cell keeps its drag translation until its layout changes, which a clamped move may not do.
-    if (actualOffset !== to - from) {
+    const isMovedAsDropped = from !== to && items[from]?.moveBy?.(to - from) === to - from;
+    // The library resets its drag state and translations only when keys and layouts change.
+    if (!isMovedAsDropped) {
       setRemountCount(remountCount + 1);
     }
   }
@@ -65,9 +65,8 @@ export function ReorderableList({ items, header, footer }: ReorderableListProps)
     >
       <DraggableFlatList
         ref={listRef}
-        data={items}
-        extraData={remountCount}
-        keyExtractor={(item) => `${item.key}:${remountCount}`}
+        data={items.map((item) => ({ ...item, key: `${item.key}:${remountCount}` }))}
+        keyExtractor={(item) => item.key}
         renderItem={({ item, drag, isActive }) =>
           item.renderContent({ startDrag: drag, isDragging: isActive })
         }

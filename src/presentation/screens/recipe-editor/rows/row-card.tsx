@@ -9,6 +9,9 @@ import { FLOATING_SHADOW, SPACING } from '@presentation/theme/tokens';
 import type { DragState } from './reorderable-list';
 import { FieldAnchor } from '../focus/field-anchor';
 
+/** Lets a scroll that starts on the handle cancel the drag before it begins. */
+const DRAG_DELAY_MS = 120;
+
 const MOVE_ACTIONS = [
   { name: 'moveUp', label: 'Move up' },
   { name: 'moveDown', label: 'Move down' },
@@ -55,7 +58,8 @@ export function RowCard({
           variant="plain"
           accessibilityActions={MOVE_ACTIONS}
           onAccessibilityAction={handleMoveAction}
-          onPressIn={startDrag}
+          delayLongPress={DRAG_DELAY_MS}
+          onLongPress={startDrag}
         />
         <View style={styles.inputs}>{children}</View>
         <IconButton icon="close" label={`Remove ${rowName}`} variant="plain" onPress={onRemove} />

@@ -1,0 +1,11 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Reads `text` to a screen reader on mount and on each change. iOS has no live regions. */
+export function useAnnouncement(text: string | undefined): void {
+  useEffect(() => {
+    if (text !== undefined) {
+      AccessibilityInfo.announceForAccessibility(text);
+    }
+  }, [text]);
+}
