@@ -8,8 +8,8 @@ import { usePagePadding } from '@presentation/components/layout/page-scroll-view
 
 import { useFocusTracker } from '../focus/focus-tracker';
 
-/** Without an activation distance, the drag gesture takes every touch from the scroll view. */
-const DRAG_ACTIVATION_DISTANCE = 20;
+/** The drag gesture must lose to the scroll view, except while a row is lifted. */
+const ACTIVATION_DISTANCES = { idle: 20, dragging: 1 };
 
 export interface DragState {
   startDrag: () => void;
@@ -39,6 +39,7 @@ export function ReorderableList({ items, header, footer }: ReorderableListProps)
   const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlatList<ListItem>>(null);
   const scrollOffsetRef = useRef(0);
+  const [isDragging, setIsDragging] = useState(false);
   const [remountCount, setRemountCount] = useState(0);
 
   function scrollBy(distance: number): void {
@@ -49,6 +50,7 @@ export function ReorderableList({ items, header, footer }: ReorderableListProps)
   }
 
   function handleDragEnd({ from, to }: DragEndParams<ListItem>): void {
+    setIsDragging(false);
     const isMovedAsDropped = from !== to && items[from]?.moveBy?.(to - from) === to - from;
     // The library resets its drag state and translations only when keys and layouts change.
     if (!isMovedAsDropped) {
@@ -74,8 +76,9 @@ export function ReorderableList({ items, header, footer }: ReorderableListProps)
         ListFooterComponent={footer}
         // Every row stays mounted, so that Return and Save can reach any input.
         initialNumToRender={items.length}
-        activationDistance={DRAG_ACTIVATION_DISTANCE}
+        activationDistance={ACTIVATION_DISTANCES[isDragging ? 'dragging' : 'idle']}
         keyboardShouldPersistTaps="handled"
+        onDragBegin={() => setIsDragging(true)}
         onDragEnd={handleDragEnd}
         onScrollOffsetChange={(offset) => {
           scrollOffsetRef.current = offset;
