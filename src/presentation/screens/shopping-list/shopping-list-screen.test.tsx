@@ -1,0 +1,162 @@
+import { screen, within } from '@testing-library/react-native';
+
+import { createRecipeShoppingItems } from '@domain/shopping/create-shopping-items';
+import { buildPersonalRecipe } from '@test/builders';
+import type { FakeServices } from '@test/fakes/fake-services';
+import { buildLine, ICE_LINE, TEST_CATALOG } from '@test/library-fixtures';
+import {
+  fillField,
+  openPersonalRecipe,
+  pressButton,
+  pressReturnKey,
+  toggleCheckbox,
+} from '@test/screens/actions';
+import { renderApp, restartApp } from '@test/screens/render-app';
+
+import { ShoppingListScreen } from './shopping-list-screen';
+
+const ADD_ITEM_LABEL = /^Add an item/;
+
+const library = { ingredients: [...TEST_CATALOG.ingredients] };
+const gimlet = buildPersonalRecipe({
+  name: 'Gimlet',
+  ingredients: [
+    buildLine('Gin', 60),
+    buildLine('Lime', 1, 'piece'),
+    buildLine('Sugar', 2, 'tsp'),
+    ICE_LINE,
+  ],
+});
+const rickey = buildPersonalRecipe({
+  name: 'Rickey',
+  ingredients: [
+    buildLine('gin', 4, 'cl'),
+    buildLine('Limes', 2, 'piece'),
+    buildLine('Sugar', 10, 'g'),
+  ],
+});
+
+/** Skips the checkboxes of a closed sheet, which stays mounted under the test renderer. */
+function listItemLabels(): string[] {
+  return within(screen.UNSAFE_getByType(ShoppingListScreen))
+    .queryAllByRole('checkbox')
+    .map((item) => String(item.props.accessibilityLabel));
+}
+
+/** Opens the empty list from Browse and submits `text`. */
+async function renderTypedList(text: string): Promise<FakeServices> {
+  const services = await renderApp({ library });
+  await pressButton(/^Shopping list/);
+  await fillField(ADD_ITEM_LABEL, text);
+  await pressReturnKey(ADD_ITEM_LABEL);
+  return services;
+}
+
+async function addOpenRecipeToList(): Promise<void> {
+  await pressButton('Add to list, Ingredients');
+  await pressButton(/^Add \d items?$/);
+}
+
+describe('adding a recipe', () => {
+  test('scales its amounts and counts to the chosen servings', async () => {
+    await renderApp({ library, recipes: [gimlet] });
+    await openPersonalRecipe('Gimlet');
+    await pressButton('More servings');
+
+    await addOpenRecipeToList();
+    await pressButton('View list');
+
+    expect(listItemLabels()).toEqual(['Lime, 2', 'Sugar, 4 tsp', 'Gin, 120 ml']);
+  });
+
+  test('starts with pantry items unticked, and adds what is ticked', async () => {
+    await renderApp({ library, recipes: [gimlet], pantry: ['gin', 'sugar'] });
+    await openPersonalRecipe('Gimlet');
+    await pressButton('Add to list, Ingredients');
+
+    await toggleCheckbox('Gin, 60 ml');
+    await pressButton('Add 2 items');
+    await pressButton('View list');
+
+    expect(listItemLabels()).toEqual(['Lime, 1', 'Gin, 60 ml']);
+  });
+
+  test('merges plurals and convertible units, and keeps other units side by side', async () => {
+    const shoppingList = createRecipeShoppingItems(TEST_CATALOG, rickey, 1);
+    await renderApp({ library, recipes: [gimlet], shoppingList });
+    await openPersonalRecipe('Gimlet');
+
+    await addOpenRecipeToList();
+    await pressButton('View list');
+
+    expect(listItemLabels()).toEqual(['Lime, 3', 'Sugar, 10 g + 2 tsp', 'Gin, 100 ml']);
+  });
+});
+
+describe('typed items', () => {
+  test('are grouped by category', async () => {
+    await renderTypedList('straws, gin, 6 limes');
+
+    expect(listItemLabels()).toEqual(['Limes, 6', 'Gin', 'Straws']);
+    expect(
+      screen.getAllByRole('heading', { name: /^(Fruit and vegetables|Spirits|Other)$/ }),
+    ).toHaveLength(3);
+  });
+
+  test('leave the field blank for the next one', async () => {
+    await renderTypedList('gin');
+
+    expect(screen.getByLabelText(ADD_ITEM_LABEL)).toHaveDisplayValue('');
+  });
+
+  test('stay in the field when the save fails', async () => {
+    const { storage } = await renderTypedList('gin');
+    storage.remainingWriteCount = 0;
+
+    await fillField(ADD_ITEM_LABEL, 'milk');
+    await pressReturnKey(ADD_ITEM_LABEL);
+
+    expect(screen.getByText('Couldn’t save')).toBeOnTheScreen();
+    expect(screen.getByLabelText(ADD_ITEM_LABEL)).toHaveDisplayValue('milk');
+  });
+});
+
+test('Undo restores a removed item with its amount', async () => {
+  await renderTypedList('6 limes');
+  await pressButton(/^Remove limes/i);
+  expect(screen.getByText('Nothing to buy')).toBeOnTheScreen();
+
+  await pressButton('Undo');
+
+  expect(listItemLabels()).toEqual(['Limes, 6']);
+});
+
+test('a ticked item stays ticked after a restart', async () => {
+  const services = await renderTypedList('gin, milk');
+  await toggleCheckbox('Gin');
+
+  await restartApp(services);
+
+  await pressButton('Shopping list, 1 item to buy');
+  expect(screen.getByRole('checkbox', { name: 'Gin' })).toBeChecked();
+});
+
+test('bought items move to the pantry', async () => {
+  await renderTypedList('gin, milk');
+  await toggleCheckbox('Gin');
+
+  await pressButton('Move 1 item to my pantry');
+
+  expect(listItemLabels()).toEqual(['Milk']);
+  await pressButton('Back');
+  expect(screen.getByText('From your 1 ingredient')).toBeOnTheScreen();
+});
+
+test('the items that are still to buy are shared as text', async () => {
+  const { shareService } = await renderTypedList('gin, 6 limes');
+  await toggleCheckbox('Gin');
+
+  await pressButton('Share list');
+
+  expect(shareService.sharedTexts).toEqual(['Shopping list\n\nFruit and vegetables\n- Limes: 6']);
+});
