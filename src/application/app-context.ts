@@ -13,7 +13,7 @@ export interface AppState extends UserData {
   recipeIndex: RecipeIndex;
   /** Favorite changes that are shown but not yet committed, by recipe id. Null is a removal. */
   pendingFavorites: ReadonlyMap<string, { favorite: Favorite | null }>;
-  /** Whether this launch found unreadable stored data and quarantined it. */
+  /** Whether this launch quarantined unreadable data that the user has yet to be told about. */
   hasStorageDamage: boolean;
 }
 

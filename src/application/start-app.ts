@@ -48,6 +48,10 @@ export function reloadLibrary({ services, store }: AppContext): void {
   store.setState((state) => loadLibraryState(services, state));
 }
 
+export function acknowledgeStorageDamage({ store }: AppContext): void {
+  store.setState({ hasStorageDamage: false });
+}
+
 function loadLibraryState(
   services: AppServices,
   { recipesById }: UserData,

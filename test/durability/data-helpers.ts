@@ -40,7 +40,14 @@ export function buildDraft(photos: Photo[]): EditorDraft {
 }
 
 export function buildShoppingItem(ingredientId: string): ShoppingItem {
-  return { ingredientId, name: ingredientId, quantities: [], recipeNames: [], isBought: false };
+  return {
+    ingredientId,
+    name: ingredientId,
+    quantities: [],
+    recipeNames: [],
+    notes: [],
+    isBought: false,
+  };
 }
 
 /** Returns 3 recipes with 4 photos, 1 collection, 2 favorites and every other backed-up record. */

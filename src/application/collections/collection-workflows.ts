@@ -1,13 +1,12 @@
 import type { AppContext } from '@application/app-context';
-import type { PersonalRecipe } from '@domain/recipes/recipe';
 import { setMembership } from '@domain/user-data/set-membership';
 
 /** Filing is not an edit, so `updatedAt` and `isSample` stay unchanged. */
-function fileRecipe(
-  recipe: PersonalRecipe,
+function fileRecipe<Recipe extends { collectionIds: string[] }>(
+  recipe: Recipe,
   collectionId: string,
   isMember: boolean,
-): PersonalRecipe {
+): Recipe {
   return { ...recipe, collectionIds: setMembership(recipe.collectionIds, collectionId, isMember) };
 }
 
@@ -59,8 +58,15 @@ export function setCollectionMembership(
   app: AppContext,
   { recipeId, collectionId, isMember }: Membership,
 ): Promise<void> {
-  return app.commitChange(({ recipesById }) => {
+  return app.commitChange(({ recipesById, editorDraft }) => {
     const recipe = recipesById.get(recipeId);
-    return recipe ? { savedRecipes: [fileRecipe(recipe, collectionId, isMember)] } : {};
+    return {
+      savedRecipes: recipe ? [fileRecipe(recipe, collectionId, isMember)] : [],
+      // Saving a postponed draft of the recipe would otherwise undo this change.
+      editorDraft:
+        editorDraft?.baseRecipe?.id === recipeId
+          ? { ...editorDraft, values: fileRecipe(editorDraft.values, collectionId, isMember) }
+          : editorDraft,
+    };
   });
 }

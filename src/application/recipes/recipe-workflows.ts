@@ -33,9 +33,10 @@ export async function saveRecipe(
       userData.collections.some((collection) => collection.id === collectionId),
     );
     const editedRecipe = findEditedRecipe(userData.recipesById, baseRecipe);
+    const originId = (baseRecipe && userData.recipesById.get(baseRecipe.id)?.originId) ?? null;
     const recipe = editedRecipe
       ? editPersonalRecipe(editedRecipe, { ...fields, collectionIds })
-      : createPersonalRecipe(recipeId, { ...fields, collectionIds });
+      : createPersonalRecipe(recipeId, { ...fields, collectionIds, originId });
     recipeId = recipe.id;
     return {
       savedRecipes: [recipe],

@@ -25,15 +25,15 @@ test.each(['milk, 6 limes', 'milk,limes', 'milk,6 limes', ' milk , , limes, ', '
   },
 );
 
-test('keeps a note in the name, with its comma', () => {
+test('keeps a note with its comma', () => {
   expect(parseShoppingItems(TEST_CATALOG, 'Milk (whole, not skim)')).toMatchObject([
-    { ingredientId: 'milk', name: 'Milk (whole, not skim)' },
+    { ingredientId: 'milk', notes: ['Milk (whole, not skim)'] },
   ]);
 });
 
-test('keeps an unsupported unit in the name', () => {
+test('keeps an unsupported unit as typed', () => {
   expect(parseShoppingItems(TEST_CATALOG, '2 bottles gin')).toMatchObject([
-    { ingredientId: 'gin', name: expect.stringContaining('bottles') },
+    { ingredientId: 'gin', quantities: [], notes: ['2 bottles gin'] },
   ]);
 });
 

@@ -17,10 +17,11 @@ export function formatInlineName(catalog: IngredientCatalog, name: string): stri
     return name;
   }
   const lowercaseName = name.toLowerCase();
-  const spelling =
-    ingredient.aliases.find((alias) => alias.toLowerCase() === lowercaseName) ?? ingredient.name;
-  const isProperNoun = spelling === capitalize(spelling);
-  return isProperNoun ? name : name.charAt(0).toLowerCase() + name.slice(1);
+  const catalogSpelling = [ingredient.name, ...ingredient.aliases].find(
+    (spelling) => spelling.toLowerCase() === lowercaseName,
+  );
+  const hasProperNoun = ingredient.name !== ingredient.name.toLowerCase();
+  return catalogSpelling ?? (hasProperNoun ? name : lowercaseName);
 }
 
 /** Returns the defining ingredients of `recipe`: "White rum, lime juice, mint". */

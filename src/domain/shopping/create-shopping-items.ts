@@ -32,6 +32,7 @@ export function createShoppingItem(catalog: IngredientCatalog, line: IngredientL
     name: line.name,
     quantities: listQuantities(line),
     recipeNames: [],
+    notes: [],
     isBought: false,
   };
 }

@@ -24,9 +24,10 @@ export function groupShoppingItems(
   return groupByIngredientCategory(catalog, sortedItems);
 }
 
-function formatItemLine({ name, quantities }: ShoppingItem, unitSystem: UnitSystem): string {
+function formatItemLine({ name, quantities, notes }: ShoppingItem, unitSystem: UnitSystem): string {
   const quantityText = formatShoppingQuantities(quantities, unitSystem);
-  return `- ${capitalize(name)}${quantityText === '' ? '' : `: ${quantityText}`}`;
+  const noteText = notes.length === 0 ? '' : ` (${notes.join(', ')})`;
+  return `- ${capitalize(name)}${quantityText === '' ? '' : `: ${quantityText}`}${noteText}`;
 }
 
 /** Returns the items of `list` that are still to buy, as plain text for the share sheet. */

@@ -14,6 +14,7 @@ function mergeItems(existingItem: ShoppingItem, addedItem: ShoppingItem): Shoppi
     ...existingItem,
     quantities: addedItem.quantities.reduce(addQuantity, existingItem.quantities),
     recipeNames: [...new Set([...existingItem.recipeNames, ...addedItem.recipeNames])],
+    notes: [...existingItem.notes, ...addedItem.notes],
   };
 }
 

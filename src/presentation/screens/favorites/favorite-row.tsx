@@ -1,7 +1,8 @@
-import { useLayoutEffect, useRef, type ReactNode } from 'react';
+import { memo, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import type { Favorite } from '@domain/favorites/favorite';
 import type { Recipe } from '@domain/recipes/recipe';
 import { Icon } from '@presentation/components/base/icon';
 import { Text } from '@presentation/components/base/text';
@@ -27,10 +28,17 @@ function RemoveIndicator(): ReactNode {
 
 interface FavoriteRowProps {
   recipe: Recipe;
-  onRemove: () => void;
+  favorite: Favorite;
+  onRemove: (favorite: Favorite, recipe: Recipe) => void;
 }
 
-export function FavoriteRow({ recipe, onRemove }: FavoriteRowProps): ReactNode {
+// The list calls renderItem for every row when any favorite changes, so the row is memoized.
+export const FavoriteRow = memo(function FavoriteRow({
+  recipe,
+  favorite,
+  onRemove,
+}: FavoriteRowProps): ReactNode {
+  const removeRow = (): void => onRemove(favorite, recipe);
   const swipeableRef = useRef<SwipeableMethods>(null);
 
   // The list recycles a swiped row for another recipe.
@@ -45,17 +53,17 @@ export function FavoriteRow({ recipe, onRemove }: FavoriteRowProps): ReactNode {
       ref={swipeableRef}
       rightThreshold={ACTION_WIDTH}
       renderRightActions={() => <RemoveIndicator />}
-      onSwipeableWillOpen={onRemove}
+      onSwipeableWillOpen={removeRow}
     >
       <RecipeRow
         recipe={recipe}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={onRemove}
-        trailingAction={<FavoriteButton recipe={recipe} onToggle={onRemove} />}
+        onAccessibilityAction={removeRow}
+        trailingAction={<FavoriteButton recipe={recipe} onToggle={removeRow} />}
       />
     </Swipeable>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   indicator: {

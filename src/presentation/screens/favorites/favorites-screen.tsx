@@ -5,6 +5,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { applyPendingFavorites, setFavorite } from '@application/favorites/favorite-workflows';
 import type { Favorite } from '@domain/favorites/favorite';
 import { listFavoriteRecipes, type FavoriteRecipe } from '@domain/favorites/favorite-list';
+import type { Recipe } from '@domain/recipes/recipe';
 import { Button } from '@presentation/components/base/button';
 import { EmptyState } from '@presentation/components/base/empty-state';
 import { TabHeader } from '@presentation/components/layout/headers';
@@ -31,7 +32,7 @@ export function FavoritesScreen(): ReactNode {
     setFavorite(app, recipeId, favorite).catch(showSaveError);
   }
 
-  function removeFavorite({ favorite, recipe }: FavoriteRecipe): void {
+  function removeFavorite(favorite: Favorite, recipe: Recipe): void {
     changeFavorite(recipe.id, null);
     showToast({
       title: `Removed ${recipe.name}`,
@@ -53,9 +54,7 @@ export function FavoritesScreen(): ReactNode {
             recipeIndex,
           )}
           keyExtractor={({ recipe }) => recipe.id}
-          renderItem={({ item }) => (
-            <FavoriteRow recipe={item.recipe} onRemove={() => removeFavorite(item)} />
-          )}
+          renderItem={({ item }) => <FavoriteRow {...item} onRemove={removeFavorite} />}
           ListEmptyComponent={
             <EmptyState
               artwork="noFavorites"

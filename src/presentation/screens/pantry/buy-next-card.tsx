@@ -28,7 +28,7 @@ export function BuyNextCard({
 
   function addToList(): void {
     addToShoppingList(app, [
-      { ingredientId, name, quantities: [], recipeNames: [], isBought: false },
+      { ingredientId, name, quantities: [], recipeNames: [], notes: [], isBought: false },
     ]).catch(showSaveError);
   }
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
 import { addToShoppingList } from '@application/shopping/shopping-workflows';
+import { isWaterOrIce } from '@domain/ingredients/ingredient-catalog';
 import type { Recipe } from '@domain/recipes/recipe';
 import { createRecipeShoppingItems, listItemsToBuy } from '@domain/shopping/create-shopping-items';
 import { formatCount } from '@domain/text/format-count';
@@ -27,11 +28,14 @@ export function AddToListSheet({ recipe, servings, onClose }: AddToListSheetProp
   const catalog = useAppState((state) => state.recipeIndex.catalog);
   const pantry = useAppState((state) => state.pantry);
   const items = createRecipeShoppingItems(catalog, recipe, servings);
-  const [selectedIds, setSelectedIds] = useState(() =>
-    listItemsToBuy(catalog, items, pantry).map((item) => item.ingredientId),
-  );
+  const missingIds = listItemsToBuy(catalog, items, pantry).map((item) => item.ingredientId);
+  const [selectedIds, setSelectedIds] = useState(missingIds);
   const selectedItems = items.filter((item) => selectedIds.includes(item.ingredientId));
   const countText = formatCount(selectedItems.length, 'item');
+
+  function isInPantry(ingredientId: string): boolean {
+    return !missingIds.includes(ingredientId) && !isWaterOrIce(catalog, ingredientId);
+  }
 
   function showConfirmation(): void {
     onClose();
@@ -55,7 +59,7 @@ export function AddToListSheet({ recipe, servings, onClose }: AddToListSheetProp
           <ShoppingItemCheckbox
             key={item.ingredientId}
             item={item}
-            caption={pantry.includes(item.ingredientId) ? 'In your pantry' : ''}
+            caption={isInPantry(item.ingredientId) ? 'In your pantry' : ''}
             isChecked={selectedIds.includes(item.ingredientId)}
             onChange={(isChecked) =>
               setSelectedIds(setMembership(selectedIds, item.ingredientId, isChecked))

@@ -31,13 +31,6 @@ function Stat({ icon, value, caption }: StatProps): ReactNode {
   );
 }
 
-function formatStrength(strengthPercent: number | null): string {
-  if (strengthPercent === null) {
-    return 'Drink';
-  }
-  return strengthPercent < 1 ? 'Under 1%' : `About ${strengthPercent}%`;
-}
-
 interface StatStripProps {
   recipe: Recipe;
   strengthPercent: number | null;
@@ -59,7 +52,9 @@ export function StatStrip({ recipe, strengthPercent }: StatStripProps): ReactNod
       <Stat
         icon="water-outline"
         value={recipe.alcoholic ? 'Alcoholic' : 'Non-alcoholic'}
-        caption={formatStrength(recipe.alcoholic ? strengthPercent : null)}
+        caption={
+          recipe.alcoholic && strengthPercent !== null ? `About ${strengthPercent}%` : 'Drink'
+        }
       />
     </Card>
   );

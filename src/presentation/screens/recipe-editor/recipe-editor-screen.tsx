@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import type { AppState } from '@application/app-context';
 import type { EditorDraft } from '@domain/editor/editor-draft';
+import { hasNewAlcoholicIngredient } from '@domain/editor/form-suggestions';
 import { convertRecipeToFormValues, createFormValues } from '@domain/editor/form-values';
 import { Screen } from '@presentation/components/layout/screen';
 import { DraftDialog } from '@presentation/components/recipes/draft-dialog';
@@ -18,7 +19,9 @@ function createDraft(state: AppState, params: StackParamList['RecipeEditor']): E
       values: convertRecipeToFormValues(recipe),
     };
   }
-  return { baseRecipe: null, values: createFormValues(state.settings.units, params) };
+  const values = createFormValues(state.settings.units, params);
+  const alcoholic = hasNewAlcoholicIngredient(state.recipeIndex.catalog, values.ingredients, []);
+  return { baseRecipe: null, values: { ...values, alcoholic } };
 }
 
 export function RecipeEditorScreen({ route, navigation }: ScreenProps<'RecipeEditor'>): ReactNode {

@@ -8,6 +8,7 @@ import {
   addChips,
   isBlankText,
   isEmptyQuery,
+  setQueryText,
   type SearchInput,
   type SearchMode,
 } from '@domain/search/search-query';
@@ -81,7 +82,7 @@ export function SearchScreen({
           label="Search by"
           options={MODE_OPTIONS}
           value={query.mode}
-          onChange={(mode) => updateQuery({ mode })}
+          onChange={(mode) => updateQuery(setQueryText({ ...query, mode }, query.text))}
         />
         <SearchField
           placeholder={getPlaceholder(query)}

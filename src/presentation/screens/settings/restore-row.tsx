@@ -33,12 +33,14 @@ export function RestoreRow(): ReactNode {
     ).then(setBackup, showFailure);
   });
 
-  function applyBackup(validatedBackup: ValidatedBackup, mode: RestoreMode): void {
-    setBackup(null);
-    runTask('Restoring', (onProgress, signal) =>
-      restoreBackup(app, validatedBackup, mode, onProgress, signal),
-    ).then(setSummary, showFailure);
-  }
+  const [applyBackup] = useExclusiveAction(
+    (validatedBackup: ValidatedBackup, mode: RestoreMode) => {
+      setBackup(null);
+      return runTask('Restoring', (onProgress, signal) =>
+        restoreBackup(app, validatedBackup, mode, onProgress, signal),
+      ).then(setSummary, showFailure);
+    },
+  );
 
   return (
     <>

@@ -43,7 +43,7 @@ export function RestoreSummaryDialog({
     <Dialog
       artwork="cheers"
       title="Backup restored"
-      message={changes.length > 0 ? 'Here is what changed.' : 'You already had everything in it.'}
+      message={changes.length > 0 ? 'Here is what changed.' : 'You already had all of its recipes.'}
       onClose={onClose}
     >
       {changes.length > 0 && <CountTable rows={changes} />}

@@ -31,7 +31,7 @@ function ShoppingItemRow({ item }: { item: ShoppingItem }): ReactNode {
     <View style={styles.row}>
       <ShoppingItemCheckbox
         item={item}
-        caption={item.recipeNames.join(', ')}
+        caption={[...item.notes, ...item.recipeNames].join(', ')}
         isChecked={item.isBought}
         onChange={(isBought) =>
           markItemBought(app, item.ingredientId, isBought).catch(showSaveError)

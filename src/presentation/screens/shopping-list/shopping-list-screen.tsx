@@ -28,7 +28,8 @@ function AddItemField(): ReactNode {
   const [text, setText] = useState('');
   const [addTypedItems] = useExclusiveAction(() =>
     addToShoppingList(app, parseShoppingItems(catalog, text)).then(
-      () => setText(''),
+      // Keeps what was typed during the commit.
+      () => setText((currentText) => currentText.replace(text, '')),
       showSaveError,
     ),
   );

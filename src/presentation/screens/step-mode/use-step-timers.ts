@@ -67,9 +67,10 @@ export function useStepTimers(steps: readonly string[]): StepTimers {
     if (!isAnyRunning) {
       return undefined;
     }
-    const interval = setInterval(() => handleTick(), TICK_INTERVAL_MS);
-    return () => clearInterval(interval);
-  }, [isAnyRunning]);
+    // Each render schedules one tick, so a slow render cannot finish the same timer twice.
+    const timeout = setTimeout(() => handleTick(), TICK_INTERVAL_MS);
+    return () => clearTimeout(timeout);
+  }, [isAnyRunning, currentTime]);
 
   return {
     timers,

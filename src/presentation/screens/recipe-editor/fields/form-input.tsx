@@ -23,14 +23,16 @@ interface FormInputProps extends OutlinedInputProps {
   name: TextFieldName;
   /** Called for the Return key, which then keeps the keyboard open. */
   onNext?: () => void;
+  /** The section whose errors also depend on this input. */
+  sectionName?: 'ingredients' | 'steps';
 }
 
-export function FormInput({ name, onNext, ...props }: FormInputProps): ReactNode {
+export function FormInput({ name, onNext, sectionName, ...props }: FormInputProps): ReactNode {
   const { focusedInput } = useFocusTracker();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
-  } = useController<RecipeFormValues, TextFieldName>({ name });
+  } = useController<RecipeFormValues, TextFieldName>({ name, rules: { deps: sectionName ?? [] } });
   return (
     <OutlinedInput
       ref={ref}

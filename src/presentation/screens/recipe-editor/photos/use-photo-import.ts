@@ -73,14 +73,20 @@ export function usePhotoImport(
     pickAndImport(() => photoPicker.chooseFromLibrary(getRemainingCount())),
   );
 
-  const importPendingPhotos = useEffectEvent(() =>
+  const [recoverPendingPhotos, isRecovering] = useExclusiveAction(() =>
     photoPicker.getPendingUris().then(importPhotos, showError),
   );
+  const handleResume = useEffectEvent(recoverPendingPhotos);
   useEffect(() => {
     if (isResumed) {
-      void importPendingPhotos();
+      handleResume();
     }
   }, [isResumed]);
 
-  return { takePhoto, chooseFromLibrary, isImporting: isTakingPhoto || isChoosing, isCameraDenied };
+  return {
+    takePhoto,
+    chooseFromLibrary,
+    isImporting: isTakingPhoto || isChoosing || isRecovering,
+    isCameraDenied,
+  };
 }

@@ -30,6 +30,7 @@ export function IngredientRow(props: RowProps): ReactNode {
     <RowCard noun="ingredient" {...props}>
       <FormInput
         name={`${path}.name`}
+        sectionName="ingredients"
         label={`${label} name`}
         placeholder="Ingredient"
         autoFocus={shouldAutoFocus}
@@ -42,6 +43,7 @@ export function IngredientRow(props: RowProps): ReactNode {
       <View style={styles.quantityRow}>
         <FormInput
           name={`${path}.amount`}
+          sectionName="ingredients"
           label={`${label} amount`}
           placeholder="Qty"
           inputMode="decimal"
@@ -56,6 +58,7 @@ export function IngredientRow(props: RowProps): ReactNode {
         />
         <FormInput
           name={`${path}.note`}
+          sectionName="ingredients"
           label={`${label} note`}
           placeholder="Note"
           onNext={onNext}

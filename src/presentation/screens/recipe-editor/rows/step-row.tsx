@@ -18,6 +18,7 @@ export function StepRow(props: RowProps): ReactNode {
           multiline
           name={`steps.${rowIndex}.text`}
           label={label}
+          sectionName="steps"
           placeholder="What to do"
           autoFocus={shouldAutoFocus}
           // Return on a blank row ends the list.
