@@ -25,6 +25,7 @@ export const CATEGORY_DRINKS: Record<CategoryId, Drink> = {
   coffee: createDrink('cappuccino', 'coffee', 'Coffee cup', {
     colors: ['#A8672F'],
     texture: 'creamy',
+    glaze: 'teal',
     topping: 'latte-art',
     effects: ['steam'],
   }),

@@ -70,6 +70,32 @@ test.each(shape.topping.unwrap().options)('paints %s in toppingColor', (topping)
   expect(drawMarkup({ topping, toppingColor: '#88BB55' })).not.toBe(drawMarkup({ topping }));
 });
 
+test('draws each glaze differently', () => {
+  const glazes = shape.glaze.unwrap().options;
+
+  const markups = glazes.map((glaze) => drawMarkup({ glaze, colors: ['#FFFFFF'] }, 'Mug'));
+
+  expect(new Set(markups).size).toBe(glazes.length);
+});
+
+test.each([
+  { category: 'healthy', glass: 'Tumbler', isOutlined: true },
+  { category: 'cocktail', glass: 'Tumbler', isOutlined: false },
+  { category: 'healthy', glass: 'Mug', isOutlined: false },
+] as const)(
+  'outlines an orange $category drink in a $glass: $isOutlined',
+  ({ category, glass, isOutlined }) => {
+    const drink = createDrink('test-drink', category, glass, {
+      colors: ['#F9A12B'],
+      texture: 'cloudy',
+    });
+
+    const markup = serializeDrawing(drawDrink(drink));
+
+    expect(markup.includes('result="outline"')).toBe(isOutlined);
+  },
+);
+
 test('hides the lower layers of a drink in an opaque vessel', () => {
   const layeredMarkup = drawMarkup(
     { colors: ['#E8452B', '#2A150B'], isLayered: true },

@@ -4,7 +4,7 @@ import { applyTransform } from './graphics/compositing';
 import { getRadius, sliceProfile, traceSilhouette } from './graphics/profile';
 import type { Random } from './graphics/random';
 import type { Drawing } from './graphics/svg';
-import type { Vessel } from './vessels/vessel';
+import type { Vessel, VesselContext } from './vessels/vessel';
 
 export type MoundKind = 'whipped-cream' | 'ice-cream' | 'marshmallows' | 'crushed-ice' | 'slush';
 
@@ -19,6 +19,7 @@ export interface Serving {
   spec: IllustrationSpec;
   vessel: Vessel;
   random: Random;
+  backgroundColor: string;
   /** The color of the uppermost liquid, under any head. */
   topColor: string;
   surfaceColor: string;
@@ -79,7 +80,11 @@ function getSurfaceY(spec: IllustrationSpec, { fillY, isOpaque }: Vessel): numbe
   return isDecorated && !isOpaque ? fillY * 0.45 : fillY;
 }
 
-export function createServing(spec: IllustrationSpec, vessel: Vessel, random: Random): Serving {
+export function createServing(
+  spec: IllustrationSpec,
+  vessel: Vessel,
+  { random, backgroundColor }: VesselContext,
+): Serving {
   const topColor = spec.colors[0] ?? WHITE;
   const head = getHead(spec, topColor);
   const moundKind = getMoundKind(spec);
@@ -88,6 +93,7 @@ export function createServing(spec: IllustrationSpec, vessel: Vessel, random: Ra
     spec,
     vessel,
     random,
+    backgroundColor,
     topColor,
     surfaceColor: head?.color ?? lightenColor(topColor, vessel.isOpaque ? 0 : 0.2),
     surfaceY,

@@ -8,20 +8,17 @@ import type { RecipeSource } from './read-recipe-sources';
 
 type Decoration = Garnish | Inclusion | NonNullable<IllustrationSpec['rim']>;
 
-const COOKIE_KEYWORDS = ['cracker', 'ladyfinger', 'meringue', 'wafer'];
-
 /** The ingredients that a drawing also depicts, besides the one that it is named after. */
 const ADDITIONAL_KEYWORDS: Record<string, readonly string[]> = {
-  chili: ['jalapeño', 'cayenne'],
-  cookie: COOKIE_KEYWORDS,
-  crumbs: ['cookie', ...COOKIE_KEYWORDS, 'coconut'],
-  jelly: ['gelatin', 'agar', 'cendol', 'pudding'],
+  chili: ['cayenne'],
+  crumbs: ['cookie', 'cracker', 'ladyfinger', 'meringue', 'wafer', 'coconut'],
+  'green chili': ['jalapeño'],
+  jelly: ['gelatin', 'agar'],
   lime: ['calamansi'],
-  melon: ['cantaloupe', 'honeydew'],
+  melon: ['cantaloupe'],
   orange: ['tangerine', 'kumquat'],
   peach: ['nectarine', 'apricot'],
   seeds: ['flaxseed', 'passion fruit', 'dragon fruit', 'kiwi'],
-  tapioca: ['boba', 'sago'],
 };
 
 const LIQUID_CATEGORIES: readonly IngredientCategory[] = [

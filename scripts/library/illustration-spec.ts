@@ -24,7 +24,10 @@ const garnishSchema = z.enum([
   'blueberry',
   'cranberry',
   'grape',
+  'green-grape',
+  'lychee',
   'apple',
+  'green-apple',
   'pear',
   'peach',
   'mango',
@@ -32,10 +35,12 @@ const garnishSchema = z.enum([
   'kiwi',
   'watermelon',
   'melon',
+  'honeydew',
   'passion-fruit',
   'cucumber',
   'celery',
   'chili',
+  'green-chili',
   'ginger',
   'mint',
   'basil',
@@ -47,7 +52,9 @@ const garnishSchema = z.enum([
   'cinnamon-stick',
   'star-anise',
   'coffee-beans',
-  'cookie',
+  'speculoos',
+  'sandwich-cookie',
+  'ladyfinger',
   'candy-cane',
 ]);
 
@@ -71,7 +78,11 @@ const inclusionSchema = z.enum([
   'pineapple',
   'ginger',
   'tapioca',
+  'sago',
+  'popping-boba',
   'jelly',
+  'coconut-jelly',
+  'cendol',
   'seeds',
 ]);
 
@@ -105,6 +116,19 @@ const dustingSchema = z.enum([
   'rose-petals',
 ]);
 
+const glazeSchema = z.enum([
+  'ivory-and-blue',
+  'ivory-and-teal',
+  'teal',
+  'navy',
+  'terracotta',
+  'yellow',
+  'light-blue',
+  'pink',
+  'plum',
+  'green',
+]);
+
 const colorSchema = z.string().regex(/^#[0-9A-F]{6}$/i);
 
 export const illustrationSpecSchema = z.strictObject({
@@ -113,6 +137,8 @@ export const illustrationSpecSchema = z.strictObject({
   /** Whether `colors` form separate bands instead of a gradient. */
   isLayered: z.boolean().default(false),
   texture: z.enum(['clear', 'cloudy', 'creamy', 'speckled', 'frozen']),
+  /** The glaze of a ceramic vessel. If omitted, the recipe id selects one. */
+  glaze: glazeSchema.optional(),
   ice: z.enum(['cubed', 'block', 'crushed']).optional(),
   topping: toppingSchema.optional(),
   toppingColor: colorSchema.optional(),
@@ -127,5 +153,6 @@ export const illustrationSpecSchema = z.strictObject({
 export type IllustrationSpec = z.infer<typeof illustrationSpecSchema>;
 export type Garnish = z.infer<typeof garnishSchema>;
 export type Inclusion = z.infer<typeof inclusionSchema>;
+export type GlazeName = z.infer<typeof glazeSchema>;
 export type Topping = z.infer<typeof toppingSchema>;
 export type Dusting = z.infer<typeof dustingSchema>;

@@ -110,7 +110,7 @@
     texture: cloudy
     ice: cubed
     topping: foam
-    garnishes: [grape, lemon-twist]
+    garnishes: [green-grape, lemon-twist]
 
 - id: amaretto-sour
   name: Amaretto Sour

@@ -576,4 +576,4 @@
     colors: ['#F7866C', '#E2433A']
     texture: cloudy
     ice: cubed
-    garnishes: [grape]
+    garnishes: [green-grape]

@@ -163,7 +163,7 @@
     texture: cloudy
     ice: cubed
     rim: chili
-    garnishes: [chili, lime-wedge]
+    garnishes: [green-chili, lime-wedge]
 
 - id: strawberry-margarita
   name: Strawberry Margarita

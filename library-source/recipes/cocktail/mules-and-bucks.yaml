@@ -329,5 +329,5 @@
     colors: ['#F5F4D0', '#E3E0A0']
     texture: cloudy
     ice: cubed
-    garnishes: [lime-wedge, chili]
+    garnishes: [lime-wedge, green-chili]
     effects: [bubbles]

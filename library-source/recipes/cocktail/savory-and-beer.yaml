@@ -92,7 +92,7 @@
     texture: speckled
     ice: cubed
     rim: chili
-    garnishes: [chili, cucumber]
+    garnishes: [green-chili, cucumber]
 
 - id: michelada
   name: Michelada

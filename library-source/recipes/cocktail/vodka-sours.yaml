@@ -161,7 +161,7 @@
   illustrationSpec:
     colors: ['#D0F08A', '#8FD444']
     texture: clear
-    garnishes: [apple]
+    garnishes: [green-apple]
 
 - id: lychee-martini
   name: Lychee Martini
@@ -188,7 +188,7 @@
   illustrationSpec:
     colors: ['#FDF6F0', '#F5E2DC']
     texture: cloudy
-    garnishes: [lime-twist]
+    garnishes: [lime-twist, lychee]
 
 - id: kamikaze
   name: Kamikaze

@@ -179,6 +179,7 @@
   illustrationSpec:
     colors: ['#6C3D1B', '#351A0B']
     texture: cloudy
+    glaze: green
     effects: [steam]
 
 - id: hawaij-coffee

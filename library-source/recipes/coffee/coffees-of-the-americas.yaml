@@ -22,6 +22,7 @@
   illustrationSpec:
     colors: ['#70391A', '#3A1A0B']
     texture: clear
+    glaze: terracotta
     garnishes: [cinnamon-stick]
     effects: [steam]
 

@@ -163,6 +163,7 @@
   illustrationSpec:
     colors: ['#C99A6B', '#A9723F']
     texture: creamy
+    glaze: teal
     topping: foam
     dusting: cocoa
     effects: [steam]
@@ -257,7 +258,7 @@
   illustrationSpec:
     colors: ['#8F5A2E', '#4A2611']
     texture: creamy
-    topping: foam
+    topping: latte-art
     effects: [steam]
 
 - id: latte-macchiato

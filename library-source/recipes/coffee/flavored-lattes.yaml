@@ -193,7 +193,7 @@
     texture: creamy
     topping: whipped-cream
     dusting: nutmeg
-    garnishes: [cookie]
+    garnishes: [speculoos]
     effects: [steam]
 
 - id: lavender-latte

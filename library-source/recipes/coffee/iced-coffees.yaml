@@ -391,12 +391,13 @@
   servingTip: Stir it thoroughly before drinking, because the foam alone is fiercely bitter.
   info: Koreans named it after a honeycomb candy of the same color, and it went around the world in 2020, though India and Pakistan had long beaten coffee this way. Only instant coffee will whip, and it needs the sugar to stay up.
   illustrationSpec:
-    colors: ['#C98A42', '#FAF4E8', '#F6EEDF']
+    colors: ['#C07F38', '#FAF4E8', '#F6EEDF']
     isLayered: true
     texture: creamy
     ice: cubed
-    topping: whipped-cream
-    toppingColor: '#CF9550'
+    topping: cream
+    toppingColor: '#C98A42'
+    effects: [straw]
 
 - id: mazagran
   name: Mazagran

@@ -239,7 +239,7 @@
   illustrationSpec:
     colors: ['#DCC3B4', '#B99683']
     texture: speckled
-    garnishes: [chili]
+    garnishes: [green-chili]
 
 - id: koldskal
   name: Koldskål
@@ -268,7 +268,7 @@
     colors: ['#FFFBE8', '#FAF0C8']
     texture: creamy
     dusting: crumbs
-    garnishes: [strawberry, cookie]
+    garnishes: [strawberry, speculoos]
 
 - id: solkadhi
   name: Solkadhi

@@ -170,7 +170,7 @@
   info: Raw tomatoes make a thin pink juice that splits; a short simmer gives the familiar deep red body. It keeps for three days in the refrigerator, but this is not a recipe for canning.
   illustrationSpec:
     colors: ['#EA5238', '#C52D1E']
-    texture: cloudy
+    texture: creamy
     dusting: pepper
     garnishes: [celery]
 
@@ -201,7 +201,7 @@
   info: This is a raw, brighter take on the canned tomato blend. Keep the leaves to a handful, or red and green will mix to brown; the piece of beet is there to hold the color.
   illustrationSpec:
     colors: ['#E2603A', '#B5332A']
-    texture: cloudy
+    texture: creamy
     garnishes: [lemon-wedge]
     effects: [straw]
 
@@ -306,7 +306,7 @@
     colors: ['#E1EFAE', '#B5D673']
     texture: cloudy
     ice: cubed
-    garnishes: [apple]
+    garnishes: [green-apple]
 
 - id: red-cabbage-and-pear-juice
   name: Red Cabbage and Pear Juice

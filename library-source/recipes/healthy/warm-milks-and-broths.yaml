@@ -104,6 +104,7 @@
   illustrationSpec:
     colors: ['#EC6F9C', '#CF3C76']
     texture: creamy
+    glaze: teal
     topping: latte-art
     effects: [steam]
 

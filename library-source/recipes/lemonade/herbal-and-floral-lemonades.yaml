@@ -287,7 +287,7 @@
     texture: cloudy
     ice: cubed
     rim: salt
-    garnishes: [chili]
+    garnishes: [green-chili]
 
 - id: green-tea-lemonade
   name: Green Tea Lemonade

@@ -309,7 +309,7 @@
     colors: ['#E4F6C6', '#B2DF8C']
     texture: cloudy
     ice: cubed
-    garnishes: [melon, mint]
+    garnishes: [honeydew, mint]
     effects: [straw]
 
 - id: key-lime-cooler
@@ -374,7 +374,7 @@
     colors: ['#F3F6CC', '#DBE594']
     texture: cloudy
     ice: crushed
-    garnishes: [chili]
+    garnishes: [green-chili]
     inclusions: [seeds, lime]
 
 - id: sugarcane-limeade

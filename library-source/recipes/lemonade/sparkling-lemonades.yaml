@@ -108,8 +108,8 @@
   servingTip: Knock it back standing up, on a sweltering day or at the end of an evening stroll.
   info: The ornate kiosks of Catania serve this from morning until long after midnight. There is no sugar and no ice, and the salt takes the edge off the lemon. It is frankly salty, so begin with half the salt if you are new to it.
   illustrationSpec:
-    colors: ['#FDFDF0', '#F5F3C6']
-    texture: cloudy
+    colors: ['#F8F9DC', '#EEEDA4']
+    texture: clear
     garnishes: [lemon-wedge]
     effects: [bubbles]
 
@@ -225,7 +225,7 @@
     colors: ['#F1F8D8', '#CBE68A', '#9FCC4E']
     texture: cloudy
     ice: cubed
-    garnishes: [grape, mint]
+    garnishes: [green-grape, mint]
     effects: [bubbles, straw]
 
 - id: domaci-limonada
@@ -278,8 +278,8 @@
   servingTip: Make it in the backyard on a hot afternoon, one glass at a time, in shoes that you do not mind splashing.
   info: Naples' water kiosks call this "open-legs lemonade" after the stance that saves your clothes. The baking soda cancels some of the acid, so no sugar is needed. Use no more per glass than listed, and do not drink it on a very full stomach or a low-sodium diet.
   illustrationSpec:
-    colors: ['#FEFCE6', '#F8F0B2']
-    texture: cloudy
+    colors: ['#F8F0A8', '#F0E070']
+    texture: clear
     topping: foam
     effects: [bubbles]
 

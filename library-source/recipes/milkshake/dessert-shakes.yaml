@@ -225,7 +225,7 @@
     texture: creamy
     dusting: nuts
     drizzle: caramel
-    garnishes: [apple]
+    garnishes: [green-apple]
     effects: [straw]
 
 - id: banana-split-milkshake
@@ -378,7 +378,7 @@
     colors: ['#F0DFC2', '#D8B88C', '#8E5E38']
     texture: creamy
     dusting: cocoa
-    effects: [straw]
+    garnishes: [ladyfinger]
 
 - id: cookie-dough-milkshake
   name: Cookie Dough Milkshake
@@ -434,6 +434,7 @@
     topping: whipped-cream
     dusting: crumbs
     drizzle: caramel
+    garnishes: [speculoos]
     effects: [straw]
 
 - id: rocky-road-milkshake
@@ -460,7 +461,6 @@
     colors: ['#946648', '#633A24']
     texture: speckled
     topping: marshmallows
-    dusting: nuts
     drizzle: chocolate
 
 - id: lemon-meringue-milkshake

@@ -126,10 +126,11 @@
   servingTip: Find the widest straw you have, and keep a spoon for the sludge of cookie at the end.
   info: Adding the cookies in two rounds gives you both flavor and texture. Put them all in at the start and you get a smooth, gray shake with nothing to chew.
   illustrationSpec:
-    colors: ['#E8E2DA', '#C2B9B0']
+    colors: ['#F3EDE3', '#D8CDC0']
     texture: speckled
     topping: whipped-cream
     dusting: chocolate
+    garnishes: [sandwich-cookie]
     effects: [straw]
 
 - id: black-and-white-milkshake

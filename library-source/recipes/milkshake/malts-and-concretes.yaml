@@ -214,10 +214,8 @@
   servingTip: Dipping hot French fries in it is not only allowed but expected.
   info: The drive-through original sits between a shake and soft serve, and it is only mildly chocolate, with plenty of vanilla. Condensed milk keeps the frozen base soft enough for a home blender.
   illustrationSpec:
-    colors: ['#C4A084', '#A67E60']
+    colors: ['#B98760', '#96613E']
     texture: frozen
-    topping: whipped-cream
-    toppingColor: '#C9A88C'
 
 - id: dusty-road-malt
   name: Dusty Road Malt

@@ -247,6 +247,6 @@
   info: Because it is white, soumada is poured at engagements and weddings on Crete, Nisyros and other Greek islands. Old recipes include a few bitter almonds, which are toxic raw; extract gives the same scent safely.
   illustrationSpec:
     colors: ['#FFFDF7', '#F2EADB']
-    texture: cloudy
+    texture: creamy
     ice: cubed
     garnishes: [cinnamon-stick]

@@ -22,6 +22,7 @@
     colors: ['#FDB9CF', '#F67BA5']
     texture: creamy
     ice: cubed
+    inclusions: [jelly]
     effects: [straw]
 
 - id: sagot-gulaman
@@ -49,10 +50,10 @@
   servingTip: Have it for merienda, the afternoon snack, with fried banana turon or skewered fish balls.
   info: This Filipino street cooler is named for its pearls and its jelly. Agar stays firm in the mouth instead of melting, so the cubes and pearls are a choking risk for young children.
   illustrationSpec:
-    colors: ['#C07D3A', '#6C3414']
+    colors: ['#D08F45', '#9A5420']
     texture: clear
     ice: crushed
-    inclusions: [jelly, tapioca]
+    inclusions: [jelly, sago]
     effects: [straw]
 
 - id: es-cendol
@@ -80,10 +81,10 @@
   servingTip: Show off the three stripes, then stir them together and go at it with a spoon.
   info: The soft green strands are rice flour scented with pandan. West Java calls the drink cendol, and Central Java dawet. The coconut milk should taste clearly salty by itself, or the finished glass will be cloying.
   illustrationSpec:
-    colors: ['#FCF8EC', '#74BC55', '#70391A']
-    isLayered: true
+    colors: ['#FCF8EC', '#F6EBD2', '#E4C48E']
     texture: creamy
     ice: crushed
+    inclusions: [cendol]
     effects: [straw]
 
 - id: es-kelapa-muda

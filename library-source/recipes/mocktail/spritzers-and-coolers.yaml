@@ -193,7 +193,7 @@
     colors: ['#F8F09A', '#E6D545']
     texture: cloudy
     ice: cubed
-    garnishes: [pineapple, chili]
+    garnishes: [pineapple, green-chili]
     effects: [bubbles]
 
 - id: lychee-rose-fizz
@@ -392,7 +392,7 @@
     colors: ['#F9F7DA', '#E9E4A4']
     texture: clear
     ice: cubed
-    garnishes: [grape, lemon-twist]
+    garnishes: [green-grape, lemon-twist]
     effects: [bubbles]
 
 - id: smoky-lapsang-sour

@@ -114,7 +114,7 @@
   illustrationSpec:
     colors: ['#E8445A', '#AE1433']
     texture: clear
-    garnishes: [rosemary, cranberry]
+    garnishes: [orange-wheel, cranberry]
     inclusions: [cranberry, orange]
     effects: [bubbles]
 
@@ -322,7 +322,7 @@
   illustrationSpec:
     colors: ['#FCF5CC', '#F2DF8C']
     texture: clear
-    garnishes: [grape]
+    garnishes: [green-grape]
     effects: [bubbles]
 
 - id: hwachae
@@ -384,7 +384,7 @@
     texture: cloudy
     ice: crushed
     garnishes: [melon]
-    inclusions: [jelly, seeds]
+    inclusions: [coconut-jelly, seeds]
 
 - id: tizana
   name: Tizana

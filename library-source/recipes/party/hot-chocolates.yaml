@@ -77,6 +77,7 @@
   illustrationSpec:
     colors: ['#A36A45', '#744126']
     texture: creamy
+    glaze: terracotta
     topping: foam
     toppingColor: '#CFA47F'
     garnishes: [cinnamon-stick]
@@ -190,7 +191,7 @@
   illustrationSpec:
     colors: ['#5A301D', '#34190F']
     texture: creamy
-    garnishes: [cookie]
+    garnishes: [ladyfinger]
     effects: [steam]
 
 - id: champurrado
@@ -219,6 +220,7 @@
   illustrationSpec:
     colors: ['#AD7C58', '#845335']
     texture: creamy
+    glaze: yellow
     garnishes: [cinnamon-stick]
     effects: [steam]
 
@@ -327,6 +329,7 @@
   illustrationSpec:
     colors: ['#9C6846', '#6D4128']
     texture: creamy
+    glaze: light-blue
     dusting: nutmeg
     garnishes: [cinnamon-stick]
     effects: [steam]
@@ -423,6 +426,7 @@
   illustrationSpec:
     colors: ['#85533A', '#56301E']
     texture: creamy
+    glaze: teal
     topping: foam
     toppingColor: '#BD9470'
     dusting: coconut

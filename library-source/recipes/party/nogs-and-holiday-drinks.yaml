@@ -114,7 +114,7 @@
     colors: ['#FBEDCB', '#F0D5A0']
     texture: creamy
     ice: crushed
-    dusting: bitters
+    dusting: nutmeg
     garnishes: [lime-twist]
 
 - id: cola-de-mono

@@ -311,7 +311,7 @@
     colors: ['#E9AE58', '#BF722A']
     texture: cloudy
     ice: block
-    garnishes: [cinnamon-stick, apple]
+    garnishes: [apple]
     inclusions: [apple]
     effects: [bubbles]
 
@@ -371,8 +371,8 @@
   illustrationSpec:
     colors: ['#FCC0AE', '#F4726F']
     texture: clear
-    garnishes: [mint, strawberry]
-    inclusions: [strawberry]
+    garnishes: [strawberry]
+    inclusions: [strawberry, mint]
     effects: [bubbles]
 
 - id: kalte-ente
@@ -489,5 +489,6 @@
     colors: ['#FC98A0', '#F25068']
     texture: cloudy
     ice: cubed
-    garnishes: [watermelon, mint]
+    garnishes: [watermelon]
+    inclusions: [mint]
     effects: [bubbles]

@@ -27,7 +27,7 @@
     colors: ['#B32742', '#6E1029']
     texture: clear
     ice: cubed
-    garnishes: [orange-wheel, cinnamon-stick]
+    garnishes: [orange-wheel]
     inclusions: [orange, apple, lemon]
 
 - id: white-sangria
@@ -120,7 +120,7 @@
     colors: ['#FDF0B8', '#F7D169']
     texture: clear
     ice: cubed
-    garnishes: [grape]
+    garnishes: [green-grape]
     inclusions: [orange, strawberry]
     effects: [bubbles]
 
@@ -152,7 +152,7 @@
     colors: ['#F5D283', '#DEA048']
     texture: cloudy
     ice: cubed
-    garnishes: [cinnamon-stick, pear]
+    garnishes: [cinnamon-stick]
     inclusions: [apple]
 
 - id: agua-de-valencia
@@ -260,7 +260,7 @@
     colors: ['#EEF6C8', '#C6E294']
     texture: cloudy
     ice: cubed
-    garnishes: [melon]
+    garnishes: [honeydew]
     effects: [straw]
 
 - id: pitcher-margaritas

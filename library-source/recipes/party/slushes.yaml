@@ -379,7 +379,7 @@
     isLayered: true
     texture: frozen
     dusting: coconut
-    garnishes: [strawberry, pineapple, banana]
+    garnishes: [pineapple, strawberry]
     effects: [straw]
 
 - id: tamarind-piragua

@@ -178,9 +178,10 @@
   servingTip: Use a wide straw, or ladle it into small bowls to end a Cantonese dinner.
   info: This began as a Hong Kong restaurant dessert and is now a tea shop drink as well. The slightly bitter pop of pomelo keeps it from cloying, and pink grapefruit is the usual stand-in. Both fruits interact with some medicines, so check the label of any that you take.
   illustrationSpec:
-    colors: ['#FFCB4C', '#FDD878', '#FDF0CC']
+    colors: ['#FDD878', '#FFC23C', '#FBB12C']
     texture: creamy
     garnishes: [mango]
+    inclusions: [sago]
     effects: [straw]
 
 - id: mung-bean-smoothie
@@ -348,7 +349,7 @@
     texture: speckled
     topping: whipped-cream
     dusting: nuts
-    garnishes: [banana]
+    garnishes: [sandwich-cookie, banana]
     effects: [straw]
 
 - id: gawafa-bil-laban

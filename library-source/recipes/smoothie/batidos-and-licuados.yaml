@@ -312,7 +312,7 @@
   info: Surtido means assorted, and every market stall in Peru has its own mix on a base of papaya. The beet is there for color, so keep the piece small.
   illustrationSpec:
     colors: ['#F4706A', '#D93A52']
-    texture: cloudy
+    texture: creamy
     garnishes: [pineapple]
     effects: [straw]
 

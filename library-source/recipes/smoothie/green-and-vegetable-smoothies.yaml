@@ -238,7 +238,7 @@
   illustrationSpec:
     colors: ['#D2EA96', '#A6D062']
     texture: frozen
-    garnishes: [grape]
+    garnishes: [green-grape]
     effects: [straw]
 
 - id: mango-cilantro-smoothie

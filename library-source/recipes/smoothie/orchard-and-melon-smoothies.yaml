@@ -221,7 +221,7 @@
   servingTip: A small, strong black coffee on the side balances its richness.
   info: Split, weeping figs that are too far gone for a cheese board are exactly right here. The slight bitterness of sesame keeps their honeyed sweetness in check.
   illustrationSpec:
-    colors: ['#D9B5AC', '#B98688']
+    colors: ['#F0D5C8', '#E0AEA6']
     texture: speckled
     dusting: seeds
     drizzle: brown-sugar

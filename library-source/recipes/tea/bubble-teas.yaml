@@ -201,7 +201,7 @@
     colors: ['#E2F1C8', '#BBDD98']
     texture: creamy
     ice: cubed
-    garnishes: [melon]
+    garnishes: [honeydew]
     inclusions: [tapioca]
     effects: [straw]
 
@@ -292,7 +292,7 @@
     colors: ['#FAD04E', '#F0A020']
     texture: cloudy
     ice: cubed
-    inclusions: [tapioca, seeds]
+    inclusions: [tapioca, coconut-jelly, seeds]
     effects: [straw]
 
 - id: mango-green-tea
@@ -320,10 +320,11 @@
   servingTip: Add the boba at the last moment, as they leak their juice when left to soak.
   info: Popping boba are thin-skinned beads of syrup that come ready to use, so there is no pan to watch. Small yellow Ataulfo mangoes make the smoothest purée. Like pearls, the beads are not for toddlers.
   illustrationSpec:
-    colors: ['#FDCB4C', '#F79F1E']
+    colors: ['#FDCB4C', '#FBB92E']
     texture: cloudy
     ice: cubed
     garnishes: [mango]
+    inclusions: [popping-boba]
     effects: [straw]
 
 - id: thai-iced-tea

@@ -504,5 +504,4 @@
     colors: ['#EBA75C', '#C56A2C']
     texture: cloudy
     ice: cubed
-    garnishes: [mint]
-    effects: [straw]
+    garnishes: [mint, lychee]

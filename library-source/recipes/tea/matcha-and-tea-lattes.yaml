@@ -21,6 +21,7 @@
   illustrationSpec:
     colors: ['#B4CF7C', '#8DB452']
     texture: creamy
+    glaze: ivory-and-teal
     topping: latte-art
     effects: [steam]
 

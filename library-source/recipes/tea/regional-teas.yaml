@@ -439,5 +439,6 @@
   illustrationSpec:
     colors: ['#EFBC4E', '#D48C28']
     texture: clear
-    garnishes: [lemon-wheel, mint]
+    garnishes: [lemon-wheel]
+    inclusions: [mint]
     effects: [steam]

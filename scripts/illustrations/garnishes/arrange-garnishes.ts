@@ -1,5 +1,7 @@
+import { hasContrast } from '../graphics/color';
 import { spreadEvenly } from '../graphics/geometry';
 import type { Drawing } from '../graphics/svg';
+import { isSediment } from '../liquid/sediment';
 import { isTranslucent, type Serving } from '../serving';
 import {
   GARNISH_DESIGNS,
@@ -33,16 +35,17 @@ const PREFERRED_OFFSETS = { sprig: -0.25, float: 0, piece: 0.8, stalk: 0.62 };
 /** Keeps the spout, on the left, uncovered. */
 const PITCHER_RIM_ANGLES = [10, 70, 120];
 
-function getUtensils({ spec, vessel, random }: Serving): StalkDesign[] {
+function getUtensils({ spec, vessel, random, backgroundColor }: Serving): StalkDesign[] {
   if (vessel.utensil !== undefined) {
     return [{ kind: 'stalk', draw: vessel.utensil === 'ladle' ? drawLadle : drawBombilla }];
   }
   if (!spec.effects.includes('straw')) {
     return [];
   }
-  const color = random.pickItem(STRAW_COLORS);
-  const needsWideStraw = spec.inclusions.includes('tapioca') || spec.inclusions.includes('jelly');
-  const drawStraw = needsWideStraw ? drawWideStraw : drawPaperStraw;
+  const color = random.pickItem(
+    STRAW_COLORS.filter((strawColor) => hasContrast(strawColor, backgroundColor)),
+  );
+  const drawStraw = spec.inclusions.some(isSediment) ? drawWideStraw : drawPaperStraw;
   return [{ kind: 'stalk', draw: (depth) => drawStraw(depth, color) }];
 }
 

@@ -76,8 +76,12 @@ export function drawCranberry(): Drawing {
   return [drawGlossyBall(16, '#CC1836'), fillCircle([7, 6], 1.8, '#5E0A18')];
 }
 
-export function drawGrape(): Drawing {
-  return applyTransform({ scaleY: 1.14 }, drawGlossyBall(20, '#863A86'));
+export function drawGrape(color: string): Drawing {
+  return applyTransform({ scaleY: 1.14 }, drawGlossyBall(20, color));
+}
+
+export function drawPeeledLychee(): Drawing {
+  return applyTransform({ scaleY: 1.12 }, drawGlossyBall(24, '#FBE6DA'));
 }
 
 export function drawCherry(): Drawing {

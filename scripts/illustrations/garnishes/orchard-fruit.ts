@@ -40,10 +40,10 @@ export function drawCrescentWedge(
   ];
 }
 
-export function drawAppleSlice(): Drawing {
+export function drawAppleSlice(skinColor: string): Drawing {
   return drawCoreSlice(
     'M0 -34C22 -54 54 -38 52 -2C50 32 24 54 0 43C-24 54 -50 32 -52 -2C-54 -38 -22 -54 0 -34Z',
-    '#DA2F36',
+    skinColor,
     -36,
   );
 }

@@ -61,8 +61,10 @@ export function placeOnRim(
   const rimRadius = getRadius(cavity, 0) + 6;
   const [x, y] = getEllipsePoint(rimAngle, rimRadius, cavity.tilt);
   const angle = (x / rimRadius) * random.getNumber(14, 26);
+  const scale = contentScale * random.getNumber(0.97, 1.05);
+  // Rim designs are drawn for the left side. Mirroring keeps a twist outside the glass on the right.
   return applyTransform(
-    { x, y: y - 6, angle, scale: contentScale * random.getNumber(0.97, 1.05) },
+    { x, y: y - 6, angle, scale: x > 0 ? -scale : scale, scaleY: scale },
     drawing,
   );
 }

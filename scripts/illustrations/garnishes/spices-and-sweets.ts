@@ -1,23 +1,22 @@
 import { fadeWhite } from '../graphics/color';
-import { applyTransform, repeatRadially } from '../graphics/compositing';
-import { getEllipsePoint, ORIGIN } from '../graphics/geometry';
-import {
-  createCylinderGradient,
-  createRadialGradient,
-  createSphereGradient,
-} from '../graphics/gradients';
+import { addMirrorImage, applyTransform, repeatRadially } from '../graphics/compositing';
+import { ORIGIN, spreadEvenly } from '../graphics/geometry';
+import { createCylinderGradient, createSphereGradient } from '../graphics/gradients';
 import {
   fillCircle,
   fillEllipse,
   fillPath,
   fillRectangle,
-  fillRoundedPath,
+  strokeCircle,
   strokePath,
 } from '../graphics/shapes';
 import { createElement, type Drawing } from '../graphics/svg';
 
+/** In a deeper vessel the stick floats instead of reaching the floor. */
+const MAX_CINNAMON_LENGTH = 290;
+
 export function drawCinnamonStick(depth: number): Drawing {
-  const length = 74 + depth;
+  const length = Math.min(74 + depth, MAX_CINNAMON_LENGTH);
   const drawQuill = (x: number, y: number, color: string): Drawing => [
     fillRectangle([x - 8, y], [16, length], createCylinderGradient(color), 4),
     fillEllipse([x, y + 2], [8, 4.5], '#D39558'),
@@ -52,20 +51,35 @@ export function drawCoffeeBeans(): Drawing {
   ];
 }
 
-export function drawCookie(): Drawing {
-  const outline =
-    'M0 -48C16 -50 26 -42 35 -34C46 -24 49 -12 48 2C48 18 42 28 32 37C20 46 10 49 -3 48C-18 48 -28 42 -37 31C-46 20 -49 10 -48 -4C-46 -18 -42 -28 -32 -36C-22 -45 -12 -47 0 -48Z';
-  const chips = [8, 30, 27, 33, 24, 32, 34, 29].map((distance, index) => {
-    const [x, y] = getEllipsePoint(index * 103, distance);
-    return applyTransform(
-      { x, y, angle: index * 70, scale: 1.1 - index * 0.05 },
-      fillRoundedPath('M-4 -3L3 -5L5 3L-3 4Z', '#4A2612', 2),
-    );
-  });
+export function drawSpeculoos(): Drawing {
+  const color = '#BF7433';
+  const scallops = spreadEvenly(-48, 36, 7).map((y) => fillCircle([26, y], 8, color));
   return [
-    applyTransform({ x: 3, y: 2 }, fillPath(outline, '#A56A2C')),
-    fillPath(outline, createRadialGradient('#EDC27E', [0.75, '#E2AE64'], '#CB8E44')),
-    chips,
+    addMirrorImage(scallops),
+    fillRectangle([-28, -56], [56, 100], color, 4),
+    strokePath('M-20 -46H20V34H-20ZM0 -30L11 -6L0 18L-11 -6Z', '#8F4D1C', 3.5),
+  ];
+}
+
+export function drawSandwichCookie(): Drawing {
+  const reliefColor = '#63463A';
+  return [
+    fillCircle([14, 5], 44, '#2A1A14'),
+    fillCircle([8, 3], 43, '#FFF9EC'),
+    fillCircle(ORIGIN, 44, '#38241C'),
+    repeatRadially(24, strokePath('M0 -35V-41', reliefColor, 3)),
+    strokeCircle(ORIGIN, 29, reliefColor, 2.5),
+    repeatRadially(6, fillEllipse([0, -15], [4, 7], reliefColor)),
+  ];
+}
+
+export function drawLadyfinger(depth: number): Drawing {
+  const sugarGrains = spreadEvenly(-76, 20, 24).map((y, index) =>
+    fillCircle([12 * Math.sin(index * 2.4), y], 1.7, fadeWhite(0.9)),
+  );
+  return [
+    fillRectangle([-20, -88], [40, 70 + depth], createCylinderGradient('#EBBE72'), 20),
+    sugarGrains,
   ];
 }
 

@@ -140,6 +140,10 @@ export function drawMelonWedge(): Drawing {
   return applyTransform({ scale: 1.15 }, drawCrescentWedge('#86B552', '#FFB673', '#F7964A'));
 }
 
+export function drawHoneydewWedge(): Drawing {
+  return applyTransform({ scale: 1.15 }, drawCrescentWedge('#EDE596', '#A9DB70', '#D9EFAE'));
+}
+
 /** Draws a half shell that floats with its cut side up. */
 export function drawPassionFruitHalf(): Drawing {
   const seeds = spreadEvenly(0.03, 1, 20).map((fraction, index) => {

@@ -59,12 +59,12 @@ export function drawOnion(): Drawing {
   ];
 }
 
-export function drawChili(): Drawing {
+export function drawChili(color: string): Drawing {
   return [
     strokePath('M2 -46Q0 -64 14 -72', '#3C8A34', 6),
     fillPath(
       'M-14 -40C-24 0 -22 44 -48 76C-6 62 18 10 18 -38C14 -50 -10 -52 -14 -40Z',
-      createSphereGradient('#E6261F'),
+      createSphereGradient(color),
     ),
     fillRoundedPath('M-14 -40C-10 -54 14 -54 18 -38L9 -41L2 -35L-5 -42Z', '#49A03E', 1.5),
     strokePath('M-8 -26Q-11 6 -17 30', fadeWhite(0.55), 3.5),

@@ -4,6 +4,8 @@ export const WHITE = '#FFFFFF';
 export const BLACK = '#000000';
 export const SHADOW_COLOR = '#10202A';
 const WARM_GRAY = '#9C8580';
+/** Below this CIEDE2000 difference, two colors merge in a thumbnail. */
+const MIN_CONTRAST_DIFFERENCE = 24;
 
 export function fadeColor(color: string, opacity: number): string {
   return chroma(color).alpha(opacity).hex();
@@ -42,4 +44,8 @@ export function getLightness(color: string): number {
 /** Returns the CIEDE2000 difference, from 0 for equal colors to 100. */
 export function getColorDifference(color: string, otherColor: string): number {
   return chroma.deltaE(color, otherColor);
+}
+
+export function hasContrast(color: string, backgroundColor: string): boolean {
+  return getColorDifference(color, backgroundColor) > MIN_CONTRAST_DIFFERENCE;
 }

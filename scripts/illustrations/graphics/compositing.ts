@@ -13,6 +13,11 @@ export interface Transform {
 
 /** Contains every drawing. The default region of masks and filters would crop thin shapes. */
 const EFFECT_REGION = { x: -600, y: -600, width: 1200, height: 1400 };
+const FILTER_ATTRIBUTES = {
+  filterUnits: 'userSpaceOnUse',
+  'color-interpolation-filters': 'sRGB',
+  ...EFFECT_REGION,
+};
 
 /** Scales, then rotates, then translates `drawing`. */
 export function applyTransform(
@@ -46,9 +51,27 @@ export function applyMask(cover: Drawing, drawing: Drawing): Drawing {
 export function applyBlur(stdDeviation: number, drawing: Drawing): Drawing {
   const filter = createDefinition(
     'filter',
-    { filterUnits: 'userSpaceOnUse', 'color-interpolation-filters': 'sRGB', ...EFFECT_REGION },
+    FILTER_ATTRIBUTES,
     createElement('feGaussianBlur', { stdDeviation }),
   );
+  return createElement('g', { filter }, drawing);
+}
+
+/** Surrounds `drawing` with a band of `color`, which is widest on the side away from the light. */
+export function applyOutline(color: string, drawing: Drawing): Drawing {
+  const amplifyAlpha = createElement('feFuncA', { type: 'linear', slope: 9, intercept: -0.8 });
+  const filter = createDefinition('filter', FILTER_ATTRIBUTES, [
+    // Translucent glass counts as solid, so that the outline does not show through it.
+    createElement('feComponentTransfer', { in: 'SourceAlpha', result: 'silhouette' }, amplifyAlpha),
+    // Blurring and amplifying dilates with round corners, which feMorphology does not.
+    createElement('feGaussianBlur', { stdDeviation: 4 }),
+    createElement('feComponentTransfer', {}, amplifyAlpha),
+    createElement('feOffset', { dx: 2, dy: 1, result: 'dilated' }),
+    createElement('feFlood', { 'flood-color': color }),
+    createElement('feComposite', { in2: 'dilated', operator: 'in' }),
+    createElement('feComposite', { in2: 'silhouette', operator: 'out', result: 'outline' }),
+    createElement('feComposite', { in: 'SourceGraphic', in2: 'outline' }),
+  ]);
   return createElement('g', { filter }, drawing);
 }
 

@@ -1,3 +1,4 @@
+import { getRandomLiquidPoint } from './scattering';
 import { fadeColor, fadeWhite, SHADOW_COLOR } from '../graphics/color';
 import { applyClip, applyTransform, repeatDrawing } from '../graphics/compositing';
 import { createVerticalGradient } from '../graphics/gradients';
@@ -5,7 +6,7 @@ import { getWallPoint } from '../graphics/profile';
 import { fillCircle, fillEllipse, fillPath, strokeCircle } from '../graphics/shapes';
 import type { Drawing } from '../graphics/svg';
 import { projectOntoSurface, type Serving } from '../serving';
-import { getRandomLiquidPoint } from './scattering';
+import { getTopPoint } from '../toppings/drink-top';
 
 export function drawBubbles(serving: Serving): Drawing {
   const { vessel, random, silhouette } = serving;
@@ -27,8 +28,11 @@ export function drawBubbles(serving: Serving): Drawing {
   return applyClip(silhouette, bubbles);
 }
 
-/** Draws three wisps that rise from `baseY`. */
-export function drawSteam({ random }: Serving, baseY: number): Drawing {
+/** Draws three wisps that rise from behind the rim, or from behind the peak of a mound. */
+export function drawSteam(serving: Serving): Drawing {
+  const { random } = serving;
+  const [, peakY] = getTopPoint(serving, [0, 0]);
+  const baseY = Math.min(-34, peakY + 16);
   const wisp = fillPath(
     'M0 0C-30 -26 -10 -46 0 -62C10 -80 -10 -92 4 -118C-2 -92 26 -82 14 -56C4 -38 -14 -26 0 0Z',
     createVerticalGradient(fadeWhite(0.25), fadeWhite(0.7), fadeWhite(0.3)),

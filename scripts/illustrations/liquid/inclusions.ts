@@ -10,15 +10,16 @@ import {
 import { drawCitrusWheel } from '../garnishes/citrus';
 import { drawBasilLeaf, drawMintLeaf } from '../garnishes/herbs';
 import { drawAppleWedge, drawPeachWedge } from '../garnishes/orchard-fruit';
-import { drawFruitCube, drawPineappleChunk } from '../garnishes/tropical-fruit';
+import { drawPineappleChunk } from '../garnishes/tropical-fruit';
 import { drawCucumberSlice, drawGingerSlice } from '../garnishes/vegetables';
 import { applyClip, applyOpacity, applyTransform, repeatDrawing } from '../graphics/compositing';
-import { getEllipsePoint, ORIGIN, spreadEvenly, type Circle } from '../graphics/geometry';
+import { getEllipsePoint, ORIGIN, type Circle } from '../graphics/geometry';
 import { getRadius, traceFrontWall } from '../graphics/profile';
 import { fillEllipse } from '../graphics/shapes';
 import type { Drawing } from '../graphics/svg';
 import { isTranslucent, type Serving } from '../serving';
 import { findFreeCenter } from './scattering';
+import { drawSediment, isSediment, type Sediment } from './sediment';
 
 interface InclusionDesign {
   drawing: Drawing;
@@ -27,8 +28,6 @@ interface InclusionDesign {
   scale: number;
   /** The number of pieces in a highball that has no other inclusion. */
   count: number;
-  /** Whether the pieces settle at the bottom. */
-  isSinking?: boolean;
 }
 
 const SEED = fillEllipse(ORIGIN, [1.8, 3], '#2B2320');
@@ -36,7 +35,7 @@ const SLICE_LAYOUT = { radius: 58, scale: 0.7, count: 3 };
 const WEDGE_LAYOUT = { radius: 60, scale: 0.62, count: 4 };
 const LEAF_LAYOUT = { radius: 38, scale: 0.68, count: 7 };
 
-const INCLUSION_DESIGNS: Record<Inclusion, InclusionDesign> = {
+const INCLUSION_DESIGNS: Record<Exclude<Inclusion, Sediment>, InclusionDesign> = {
   lemon: { drawing: drawCitrusWheel('lemon'), ...SLICE_LAYOUT },
   lime: { drawing: drawCitrusWheel('lime'), ...SLICE_LAYOUT },
   orange: { drawing: drawCitrusWheel('orange'), ...SLICE_LAYOUT },
@@ -59,37 +58,10 @@ const INCLUSION_DESIGNS: Record<Inclusion, InclusionDesign> = {
   peach: { drawing: drawPeachWedge(), ...WEDGE_LAYOUT },
   pineapple: { drawing: drawPineappleChunk(), radius: 32, scale: 0.85, count: 5 },
   ginger: { drawing: drawGingerSlice(), radius: 31, scale: 0.85, count: 4 },
-  tapioca: {
-    drawing: drawGlossyBall(13, '#3A2018'),
-    radius: 13,
-    scale: 1,
-    count: 0,
-    isSinking: true,
-  },
-  jelly: { drawing: drawFruitCube('#4D2A17'), radius: 19, scale: 0.9, count: 0, isSinking: true },
   seeds: { drawing: SEED, radius: 6, scale: 1, count: 50 },
 };
 
 const HIGHBALL_SECTION_AREA = 27000;
-
-function drawSediment(
-  { vessel: { cavity }, random }: Serving,
-  { drawing, radius, scale }: InclusionDesign,
-): Drawing {
-  const pieceRadius = radius * scale;
-  return [3, 2, 1, 0].map((rowIndex) => {
-    const y = cavity.bottomY - pieceRadius * (1 + rowIndex * 1.6);
-    const wallRadius = Math.max(pieceRadius, getRadius(cavity, y));
-    const maxX = Math.max(0, wallRadius - pieceRadius * (1 + (rowIndex % 2)));
-    return spreadEvenly(-maxX, maxX, Math.floor(maxX / pieceRadius) + 1)
-      .filter(() => rowIndex < 3 || random.getNumber(0, 1) < 0.5)
-      .map((x) => {
-        const frontY =
-          y + Math.sqrt(wallRadius ** 2 - x ** 2) * cavity.tilt + random.getNumber(-3, 3);
-        return applyTransform({ x, y: frontY, scale, angle: random.getNumber(-25, 25) }, drawing);
-      });
-  });
-}
 
 function drawSuspendedPieces(serving: Serving, designs: readonly InclusionDesign[]): Drawing {
   const {
@@ -145,17 +117,16 @@ export function drawInclusions(serving: Serving): Drawing {
   const { spec, vessel, surfaceY } = serving;
   // Large pieces are placed first, while there is room for them.
   const designs = spec.inclusions
-    .map((inclusion) => INCLUSION_DESIGNS[inclusion])
+    .flatMap((inclusion) => (isSediment(inclusion) ? [] : INCLUSION_DESIGNS[inclusion]))
     .sort((first, second) => second.radius - first.radius);
-  const buoyantDesigns = designs.filter(({ isSinking }) => !isSinking);
   if (vessel.isOpaque) {
-    return drawFloatingPieces(serving, buoyantDesigns);
+    return drawFloatingPieces(serving, designs);
   }
   return applyClip(
     traceFrontWall(vessel.cavity, surfaceY),
     applyOpacity(isTranslucent(spec) ? 0.9 : 0.85, [
-      drawSuspendedPieces(serving, buoyantDesigns),
-      designs.filter(({ isSinking }) => isSinking).map((design) => drawSediment(serving, design)),
+      drawSuspendedPieces(serving, designs),
+      drawSediment(serving),
     ]),
   );
 }

@@ -1,12 +1,7 @@
 import { createOpaqueVessel, type OpaqueShape } from './opaque-vessel';
 import type { Vessel, VesselContext } from './vessel';
-import {
-  darkenColor,
-  fadeColor,
-  getColorDifference,
-  getLightness,
-  lightenColor,
-} from '../graphics/color';
+import type { GlazeName } from '../../library/illustration-spec';
+import { darkenColor, fadeColor, getLightness, hasContrast, lightenColor } from '../graphics/color';
 import { applyTransform, repeatDrawing, repeatRadially } from '../graphics/compositing';
 import { convertToRadians, ORIGIN, spreadEvenly, tracePoints } from '../graphics/geometry';
 import { createCylinderGradient } from '../graphics/gradients';
@@ -35,19 +30,18 @@ interface CeramicShape extends OpaqueShape {
 }
 
 const PORCELAIN = '#FFFBF3';
-const GLAZES: readonly Glaze[] = [
-  { color: '#FAF4EA', accentColor: '#2F62A6' },
-  { color: '#FAF4EA', accentColor: '#1F7F7A' },
-  { color: '#23827E', accentColor: PORCELAIN },
-  { color: '#30558F', accentColor: PORCELAIN },
-  { color: '#CF5540', accentColor: PORCELAIN },
-  { color: '#F0B63F', accentColor: PORCELAIN },
-  { color: '#86B7D6', accentColor: PORCELAIN },
-  { color: '#EFA9A4', accentColor: PORCELAIN },
-  { color: '#8A4F7D', accentColor: PORCELAIN },
-  { color: '#3F7D55', accentColor: PORCELAIN },
-];
-const MIN_BACKGROUND_DIFFERENCE = 22;
+const GLAZES: Record<GlazeName, Glaze> = {
+  'ivory-and-blue': { color: '#FAF4EA', accentColor: '#2F62A6' },
+  'ivory-and-teal': { color: '#FAF4EA', accentColor: '#1F7F7A' },
+  teal: { color: '#23827E', accentColor: PORCELAIN },
+  navy: { color: '#30558F', accentColor: PORCELAIN },
+  terracotta: { color: '#CF5540', accentColor: PORCELAIN },
+  yellow: { color: '#F0B63F', accentColor: PORCELAIN },
+  'light-blue': { color: '#86B7D6', accentColor: PORCELAIN },
+  pink: { color: '#EFA9A4', accentColor: PORCELAIN },
+  plum: { color: '#8A4F7D', accentColor: PORCELAIN },
+  green: { color: '#3F7D55', accentColor: PORCELAIN },
+};
 /** A drink lighter than this would vanish against a white interior. */
 const PALE_DRINK_LIGHTNESS = 0.86;
 
@@ -169,12 +163,17 @@ export const CERAMIC_SHAPES = {
   },
 } satisfies Record<string, CeramicShape>;
 
-export function hasContrast(color: string, { backgroundColor }: VesselContext): boolean {
-  return getColorDifference(color, backgroundColor) > MIN_BACKGROUND_DIFFERENCE;
+function selectGlaze({ glazeName, backgroundColor, random }: VesselContext): Glaze {
+  if (glazeName !== undefined) {
+    return GLAZES[glazeName];
+  }
+  return random.pickItem(
+    Object.values(GLAZES).filter(({ color }) => hasContrast(color, backgroundColor)),
+  );
 }
 
 export function createCeramicVessel(shape: CeramicShape, context: VesselContext): Vessel {
-  const glaze = context.random.pickItem(GLAZES.filter(({ color }) => hasContrast(color, context)));
+  const glaze = selectGlaze(context);
   const drawDecoration = context.random.pickItem(shape.decorations);
   const darkerColor = glaze.accentColor === PORCELAIN ? glaze.color : glaze.accentColor;
   const interiorColor =

@@ -1,7 +1,7 @@
-import { hasContrast, wrapMotif } from './ceramics';
+import { wrapMotif } from './ceramics';
 import { createOpaqueVessel } from './opaque-vessel';
 import type { Vessel, VesselContext } from './vessel';
-import { darkenColor, fadeColor, lightenColor } from '../graphics/color';
+import { darkenColor, fadeColor, hasContrast, lightenColor } from '../graphics/color';
 import { addMirrorImage, applyTransform } from '../graphics/compositing';
 import { ORIGIN, spreadEvenly, tracePoints } from '../graphics/geometry';
 import {
@@ -142,7 +142,9 @@ export function createJulepCup(): Vessel {
 }
 
 export function createTikiMug(context: VesselContext): Vessel {
-  const color = context.random.pickItem(TIKI_GLAZES.filter((glaze) => hasContrast(glaze, context)));
+  const color = context.random.pickItem(
+    TIKI_GLAZES.filter((glaze) => hasContrast(glaze, context.backgroundColor)),
+  );
   return createOpaqueVessel(
     {
       wall: 'M100 0C98 30 106 60 106 110C106 150 99 170 100 196C101 226 108 250 104 290Q100 316 96 324Q104 332 102 350',

@@ -1,3 +1,4 @@
+import type { GlazeName } from '../../library/illustration-spec';
 import type { Profile } from '../graphics/profile';
 import type { Random } from '../graphics/random';
 import type { Drawing } from '../graphics/svg';
@@ -27,4 +28,6 @@ export interface VesselContext {
   liquidColor: string;
   /** A glaze is chosen to contrast with this color. */
   backgroundColor: string;
+  /** Overrides the random choice of a ceramic glaze. */
+  glazeName?: GlazeName | undefined;
 }
