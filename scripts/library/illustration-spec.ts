@@ -154,5 +154,4 @@ export type IllustrationSpec = z.infer<typeof illustrationSpecSchema>;
 export type Garnish = z.infer<typeof garnishSchema>;
 export type Inclusion = z.infer<typeof inclusionSchema>;
 export type GlazeName = z.infer<typeof glazeSchema>;
-export type Topping = z.infer<typeof toppingSchema>;
 export type Dusting = z.infer<typeof dustingSchema>;
