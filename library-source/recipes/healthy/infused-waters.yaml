@@ -197,7 +197,7 @@
   ingredients:
     - { name: cumin seeds, amount: 1.5, unit: tsp }
     - { name: water, amount: 480, unit: ml }
-    - { name: lemon, amount: 2, unit: slice, note: 'Wedges, to serve', isOptional: true }
+    - { name: lemon, amount: 2, unit: piece, note: 'Wedges, to serve', isOptional: true }
   steps:
     - Toast the cumin seeds in a dry saucepan over medium heat for 1 minute, until a shade darker and nutty.
     - Stand back and pour in the water, which will spit, then boil gently for 5 minutes.

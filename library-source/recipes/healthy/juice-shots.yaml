@@ -59,7 +59,7 @@
   ingredients:
     - { name: wheatgrass, amount: 50, unit: g }
     - { name: water, amount: 15, unit: ml, note: Cold }
-    - { name: orange, amount: 1, unit: slice, note: 'Wedge, to serve', isOptional: true }
+    - { name: orange, amount: 1, unit: piece, note: 'Wedge, to serve', isOptional: true }
   steps:
     - Snip the wheatgrass well above the soil and rinse it thoroughly. Throw out any tray that shows mold or smells musty.
     - Feed it tips first into a slow juicer, a small bunch at a time.
@@ -83,7 +83,7 @@
     - { name: tart cherry juice, amount: 30, unit: ml }
     - { name: lime juice, amount: 15, unit: ml }
     - { name: salt, unit: to_taste }
-    - { name: lime, amount: 2, unit: slice, note: 'Wedges, to garnish', isOptional: true }
+    - { name: lime, amount: 2, unit: piece, note: 'Wedges, to garnish', isOptional: true }
   steps:
     - Grate the beet on the fine side of a box grater into a bowl.
     - Toss it with the lime juice and a pinch of salt and leave for 5 minutes, until juice pools underneath.

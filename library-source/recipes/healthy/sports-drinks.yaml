@@ -12,7 +12,7 @@
     - { name: salt, amount: 0.25, unit: tsp }
     - { name: water, amount: 600, unit: ml, note: Cold }
     - { name: ice, unit: to_taste }
-    - { name: orange, amount: 2, unit: slice, note: 'Wedges, to garnish', isOptional: true }
+    - { name: orange, amount: 2, unit: piece, note: 'Wedges, to garnish', isOptional: true }
   steps:
     - Stir the honey and salt into the lemon juice until both dissolve, which they are slow to do in cold water.
     - Add the orange juice through a sieve, since pulp clogs the valve of a sports bottle.
@@ -95,7 +95,7 @@
     - { name: salt, amount: 0.125, unit: tsp }
     - { name: water, amount: 450, unit: ml, note: Cold }
     - { name: ginger, amount: 2, unit: slice, isOptional: true }
-    - { name: lime, amount: 1, unit: slice, note: 'Wedge, to garnish', isOptional: true }
+    - { name: lime, amount: 1, unit: piece, note: 'Wedge, to garnish', isOptional: true }
   steps:
     - Pour half of the water into a bottle or jar, then add the maple syrup, lime juice and salt.
     - Close it and shake for 10 seconds, until no salt grains slide along the bottom.
@@ -150,7 +150,7 @@
     - { name: water, amount: 270, unit: ml, note: Cold }
     - { name: green chili, amount: 2, unit: g, note: Minced, isOptional: true }
     - { name: mint, amount: 2, unit: g, note: 'Chopped, plus a sprig to garnish' }
-    - { name: lime, amount: 1, unit: slice, note: 'Wedge, to garnish', isOptional: true }
+    - { name: lime, amount: 1, unit: piece, note: 'Wedge, to garnish', isOptional: true }
   steps:
     - Stir the sattu with a splash of the water in a tumbler until it is as smooth as tahini.
     - Add the rest of the water gradually, then the lime juice, black salt and cumin.

@@ -68,7 +68,7 @@
     - { name: water, amount: 950, unit: ml }
     - { name: salt, unit: to_taste }
     - { name: ice, unit: to_taste }
-    - { name: lime, amount: 4, unit: slice, note: 'Wedges, to serve', isOptional: true }
+    - { name: lime, amount: 4, unit: piece, note: 'Wedges, to serve', isOptional: true }
   steps:
     - Scrub and slice the fresh turmeric, wearing gloves against the stain, and blend it with half of the water for 1 minute.
     - Pour into a stainless steel pan with the remaining water, the tamarind, palm sugar and a pinch of salt.
@@ -155,7 +155,7 @@
     - { name: water, amount: 1400, unit: ml }
     - { name: sugar, amount: 45, unit: g }
     - { name: lime juice, amount: 45, unit: ml }
-    - { name: lime, amount: 4, unit: slice, note: 'Wedges, to garnish', isOptional: true }
+    - { name: lime, amount: 4, unit: piece, note: 'Wedges, to garnish', isOptional: true }
   steps:
     - Put the barley, flaxseed, pineapple, cinnamon and water in a deep pot, since flax foams up as it heats.
     - Simmer, partly covered, for 30 minutes, until the liquid falls from a spoon in a silky thread.

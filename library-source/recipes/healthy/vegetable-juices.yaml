@@ -346,7 +346,7 @@
     - { name: carrot, amount: 220, unit: g, note: Scrubbed }
     - { name: lime juice, amount: 15, unit: ml }
     - { name: ice, unit: to_taste }
-    - { name: lime, amount: 1, unit: slice, note: 'Wedge, for the rim', isOptional: true }
+    - { name: lime, amount: 1, unit: piece, note: 'Wedge, for the rim', isOptional: true }
     - { name: chili-lime seasoning, unit: to_taste, note: For the rim, isOptional: true }
   steps:
     - Wipe the lime wedge around the rim of a tumbler and roll it in the chili-lime seasoning.

@@ -244,7 +244,7 @@
     - { name: orange juice, amount: 75, unit: ml, note: Cold }
     - { name: soda water, amount: 90, unit: ml, note: Cold }
     - { name: lemon juice, amount: 2, unit: tsp }
-    - { name: orange, amount: 1, unit: slice, note: 'Wedge, to garnish', isOptional: true }
+    - { name: orange, amount: 1, unit: piece, note: 'Wedge, to garnish', isOptional: true }
   steps:
     - Blend two thirds of the sherbet with the orange and lemon juices for 10 seconds. It melts faster than ice cream, so be brief.
     - Pour into a tall glass and fold in the soda water with a long spoon.

@@ -222,7 +222,7 @@
     - { name: soda water, amount: 600, unit: ml, note: Chilled }
     - { name: grenadine, amount: 60, unit: ml }
     - { name: crushed ice, unit: to_taste }
-    - { name: pineapple, amount: 10, unit: slice, note: 'Wedges, to garnish', isOptional: true }
+    - { name: pineapple, amount: 10, unit: piece, note: 'Wedges, to garnish', isOptional: true }
     - { name: mint, amount: 10, unit: piece, note: 'Sprigs, to garnish', isOptional: true }
   steps:
     - Grate the ginger and squeeze the pulp in your fist over a large pitcher, keeping only the juice.

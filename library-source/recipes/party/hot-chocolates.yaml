@@ -9,7 +9,7 @@
     - { name: dark chocolate, amount: 160, unit: g, note: About 60% cacao }
     - { name: milk, amount: 900, unit: ml }
     - { name: sugar, amount: 1, unit: tbsp }
-    - { name: vanilla extract, amount: 0.5, unit: tsp }
+    - { name: vanilla extract, amount: 0.5, unit: tsp, note: Alcohol-free }
     - { name: salt, unit: to_taste }
     - { name: whipped cream, amount: 100, unit: g, note: To top, isOptional: true }
   steps:
@@ -38,7 +38,7 @@
     - { name: milk, amount: 950, unit: ml }
     - { name: sugar, amount: 60, unit: g }
     - { name: water, amount: 75, unit: ml }
-    - { name: vanilla extract, amount: 0.75, unit: tsp }
+    - { name: vanilla extract, amount: 0.75, unit: tsp, note: Alcohol-free }
     - { name: salt, unit: to_taste }
     - { name: marshmallows, amount: 40, unit: g, note: To top, isOptional: true }
   steps:
@@ -93,7 +93,7 @@
   ingredients:
     - { name: white chocolate, amount: 130, unit: g, note: Finely chopped }
     - { name: milk, amount: 840, unit: ml }
-    - { name: vanilla extract, amount: 1, unit: tsp }
+    - { name: vanilla extract, amount: 1, unit: tsp, note: Alcohol-free }
     - { name: salt, amount: 0.125, unit: tsp }
     - { name: whipped cream, amount: 80, unit: g, note: 'Unsweetened, to top', isOptional: true }
     - { name: raspberries, amount: 4, unit: piece, note: To garnish, isOptional: true }
@@ -123,7 +123,7 @@
     - { name: candy cane, amount: 40, unit: g, note: Plus whole ones to garnish }
     - { name: milk, amount: 900, unit: ml }
     - { name: cocoa powder, amount: 1, unit: tbsp }
-    - { name: peppermint extract, amount: 0.125, unit: tsp, isOptional: true }
+    - { name: peppermint extract, amount: 0.125, unit: tsp, note: Alcohol-free, isOptional: true }
     - { name: whipped cream, amount: 100, unit: g, note: To top, isOptional: true }
   steps:
     - Crush the candy canes in a bag with a rolling pin and save a spoonful of the shards.
@@ -347,7 +347,7 @@
     - { name: sweetened condensed milk, amount: 240, unit: ml }
     - { name: heavy cream, amount: 360, unit: ml }
     - { name: cocoa powder, amount: 25, unit: g }
-    - { name: vanilla extract, amount: 2, unit: tsp }
+    - { name: vanilla extract, amount: 2, unit: tsp, note: Alcohol-free }
     - { name: salt, amount: 0.25, unit: tsp }
     - { name: marshmallows, amount: 140, unit: g, note: To top, isOptional: true }
     - { name: sprinkles, unit: to_taste, note: To top, isOptional: true }

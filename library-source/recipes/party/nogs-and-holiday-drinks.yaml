@@ -305,7 +305,7 @@
     - { name: heavy cream, amount: 240, unit: ml, note: Cold }
     - { name: brown sugar, amount: 95, unit: g }
     - { name: nutmeg, amount: 0.75, unit: tsp, note: 'Freshly grated, plus more to garnish' }
-    - { name: vanilla extract, amount: 2, unit: tsp }
+    - { name: vanilla extract, amount: 2, unit: tsp, note: Alcohol-free }
     - { name: salt, unit: to_taste }
     - { name: whipped cream, amount: 90, unit: g, note: To top, isOptional: true }
     - { name: cinnamon stick, amount: 6, unit: piece, note: To garnish, isOptional: true }
@@ -337,7 +337,7 @@
     - { name: oat milk, amount: 660, unit: ml }
     - { name: maple syrup, amount: 90, unit: ml }
     - { name: nutmeg, amount: 1, unit: tsp, note: 'Freshly grated, plus more to garnish' }
-    - { name: vanilla extract, amount: 2, unit: tsp }
+    - { name: vanilla extract, amount: 2, unit: tsp, note: Alcohol-free }
     - { name: hot water, unit: to_taste, note: For soaking }
     - { name: salt, unit: to_taste }
     - { name: ground turmeric, unit: to_taste, note: For color, isOptional: true }

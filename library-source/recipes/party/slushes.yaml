@@ -174,7 +174,7 @@
     - { name: tart cherry juice, amount: 360, unit: ml, note: Cold }
     - { name: sugar, amount: 70, unit: g }
     - { name: lemon juice, amount: 30, unit: ml }
-    - { name: almond extract, amount: 0.125, unit: tsp }
+    - { name: almond extract, amount: 0.125, unit: tsp, note: Alcohol-free }
     - { name: ice, amount: 450, unit: g }
   steps:
     - Run the blender with the cherry juice, sugar, lemon juice and almond extract for 20 seconds, to dissolve the sugar.
@@ -394,7 +394,7 @@
     - { name: sugar, amount: 200, unit: g }
     - { name: water, amount: 300, unit: ml }
     - { name: ice, amount: 1000, unit: g }
-    - { name: lime, amount: 6, unit: slice, note: 'Wedges, to garnish', isOptional: true }
+    - { name: lime, amount: 6, unit: piece, note: 'Wedges, to garnish', isOptional: true }
   steps:
     - Whisk the tamarind, sugar and water in a pan and simmer for 10 minutes, until it lightly coats a spoon.
     - Strain out any fibers and chill the syrup for 1 hour; even slightly warm, it would collapse the ice.

@@ -304,7 +304,7 @@
     - { name: papaya, amount: 220, unit: g, note: 'Ripe flesh, chilled' }
     - { name: water, amount: 120, unit: ml, note: Cold }
     - { name: sugar, amount: 2, unit: tbsp }
-    - { name: lime, amount: 2, unit: slice, note: 'Wedges, to serve' }
+    - { name: lime, amount: 2, unit: piece, note: 'Wedges, to serve' }
   steps:
     - Blend the avocado with half of the sugar and most of the water for 30 seconds, and spoon it into glass mugs.
     - Rinse the blender, purée the mango with the remaining water and lay it gently over the avocado.

@@ -168,7 +168,7 @@
     - { name: milk, amount: 240, unit: ml, note: Very cold }
     - { name: lime juice, amount: 2, unit: tsp }
     - { name: sugar, amount: 1.5, unit: tbsp }
-    - { name: lime, amount: 1, unit: slice, note: 'Wedge, to serve', isOptional: true }
+    - { name: lime, amount: 1, unit: piece, note: 'Wedge, to serve', isOptional: true }
   steps:
     - Spoon the avocado into the blender, without scraping the skin too closely, and add the milk and sugar.
     - Blend for 35 seconds, until it coats the sides like paint.
@@ -328,7 +328,7 @@
     - { name: tamarillo pulp, amount: 220, unit: g, note: Frozen }
     - { name: sugar, amount: 3, unit: tbsp }
     - { name: water, amount: 420, unit: ml, note: Cold }
-    - { name: lime, amount: 2, unit: slice, note: 'Wedges, to serve', isOptional: true }
+    - { name: lime, amount: 2, unit: piece, note: 'Wedges, to serve', isOptional: true }
   steps:
     - Knock the packet of tamarillo pulp against the counter to break it up, and tip the pieces into the blender.
     - Add the water and sugar and blend for 40 seconds, until orange and foamy.

@@ -37,7 +37,7 @@
     - { name: coconut water, amount: 210, unit: ml }
     - { name: banana, amount: 60, unit: g, note: Peeled }
     - { name: lime juice, amount: 2, unit: tsp }
-    - { name: pineapple, amount: 1, unit: slice, note: 'Wedge, to garnish', isOptional: true }
+    - { name: pineapple, amount: 1, unit: piece, note: 'Wedge, to garnish', isOptional: true }
   steps:
     - Rinse the kale well, pull out any thick ribs that remain and tear the leaves small.
     - Run it with the coconut water and lime juice on high for 1 minute, then rub a drop between your fingers to check for grit.
@@ -255,7 +255,7 @@
     - { name: lime juice, amount: 15, unit: ml }
     - { name: jalapeño, amount: 4, unit: g, note: Seeded }
     - { name: chili-lime seasoning, unit: to_taste, note: For the rim, isOptional: true }
-    - { name: lime, amount: 1, unit: slice, note: 'Wedge, for the rim', isOptional: true }
+    - { name: lime, amount: 1, unit: piece, note: 'Wedge, for the rim', isOptional: true }
   steps:
     - Wipe the lime wedge around the lip of a tumbler and roll the lip in chili-lime seasoning.
     - Swish the cilantro in a bowl of water to shed its sand, then blend it with the coconut water, lime juice and jalapeño for 20 seconds.
@@ -366,7 +366,7 @@
     - { name: raspberries, amount: 60, unit: g, note: Frozen }
     - { name: strawberries, amount: 80, unit: g, note: Frozen }
     - { name: orange juice, amount: 180, unit: ml }
-    - { name: orange, amount: 1, unit: slice, note: 'Wedge, to garnish', isOptional: true }
+    - { name: orange, amount: 1, unit: piece, note: 'Wedge, to garnish', isOptional: true }
   steps:
     - Quarter the beet on a plate, which will not stain the way a cutting board does.
     - Purée it with the orange juice for 30 seconds, until perfectly smooth.
@@ -480,7 +480,7 @@
     - { name: coconut milk, amount: 60, unit: ml }
     - { name: water, amount: 120, unit: ml, note: Cold }
     - { name: honey, amount: 2, unit: tsp }
-    - { name: lime, amount: 1, unit: slice, note: 'Wedge, to serve', isOptional: true }
+    - { name: lime, amount: 1, unit: piece, note: 'Wedge, to serve', isOptional: true }
   steps:
     - Work the moringa and honey into a paste with a splash of the water, pressing out the lumps.
     - Rinse the paste into the blender with the remaining water and add the coconut milk, banana and pineapple.

@@ -319,7 +319,7 @@
     - { name: pineapple, amount: 70, unit: g, note: Frozen chunks }
     - { name: honey, amount: 2, unit: tsp }
     - { name: salt, unit: to_taste }
-    - { name: grapefruit, amount: 1, unit: slice, note: 'Wedge, to garnish', isOptional: true }
+    - { name: grapefruit, amount: 1, unit: piece, note: 'Wedge, to garnish', isOptional: true }
   steps:
     - Working over the blender, cut the grapefruit segments out of their membranes, then squeeze the membranes dry and discard them.
     - Add the honey and a small pinch of salt and pulse until the segments are juice.

@@ -198,7 +198,7 @@
     - { name: orange juice, amount: 120, unit: ml }
     - { name: agave syrup, amount: 2, unit: tsp }
     - { name: lemon juice, amount: 1, unit: tsp }
-    - { name: orange, amount: 1, unit: slice, note: 'Wedge, to garnish', isOptional: true }
+    - { name: orange, amount: 1, unit: piece, note: 'Wedge, to garnish', isOptional: true }
   steps:
     - Pour off the liquid in the tofu package, which carries most of the beany taste, and slide the tofu into the blender.
     - Add the orange juice, lemon juice and agave and blend for 15 seconds, until it looks like drinking yogurt.

@@ -145,7 +145,7 @@
     - { name: water, amount: 60, unit: ml }
     - { name: ice, amount: 70, unit: g }
     - { name: salt, unit: to_taste }
-    - { name: lime, amount: 1, unit: slice, note: 'Wedge, to garnish', isOptional: true }
+    - { name: lime, amount: 1, unit: piece, note: 'Wedge, to garnish', isOptional: true }
   steps:
     - Scrape every peppery black seed out of the papaya, along with the stringy lining, and cube the flesh.
     - Blend it with the lime juice, agave, water, ice and a few grains of salt for 30 seconds, until silky.
