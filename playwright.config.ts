@@ -33,7 +33,7 @@ export default defineConfig({
   webServer: previewUrl
     ? []
     : {
-        command: `expo export dev --platform web && expo serve dev --port ${PORT}`,
+        command: `expo export dev --platform web && expo serve dev/dist --port ${PORT}`,
         port: PORT,
         timeout: 600_000,
       },

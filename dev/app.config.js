@@ -18,5 +18,5 @@ module.exports = {
   extra,
   ios,
   platforms: ['ios', 'android', 'web'],
-  web: { favicon: '../assets/icons/icon.png' },
+  web: { favicon: path.resolve(__dirname, '../assets/icons/icon.png') },
 };

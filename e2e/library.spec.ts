@@ -59,6 +59,18 @@ test('Recipe Detail scales its amounts', async ({ page }) => {
   await captureState(page, 'recipe-detail-scaled');
 });
 
+test('the servings sheet scales to twelve in one tap', async ({ page }) => {
+  await openRecipe(page, 'Red Sangria');
+  await pressButton(page, /^\d+ servings$/);
+  await captureState(page, 'recipe-detail-servings-sheet');
+
+  await pressButton(page, '12');
+
+  await expect(getByRole(page, 'button', '12 servings')).toBeVisible();
+  await expect(getByRole(page, 'heading', 'Servings')).toBeHidden();
+  await captureState(page, 'recipe-detail-party');
+});
+
 test('Recipe Detail duplicates a built-in recipe', async ({ page }) => {
   await openRecipe(page, 'Cappuccino');
   await captureState(page, 'recipe-detail-non-alcoholic');

@@ -2,7 +2,7 @@ import { isIceLine, type ResolvedLine } from './resolved-line';
 
 export type DilutionMethod = 'shaken' | 'stirred' | 'built' | 'blended' | 'none';
 
-const ICE_PATTERN = /\bice\b(?![ -](cream|cold|water|bath))/i;
+const ICE_PATTERN = /\bice\b(?![ -](cream|cold|water|bath|cube tray))/i;
 
 /** Infers from the wording of `steps` how ice enters the drink. */
 export function detectDilutionMethod(

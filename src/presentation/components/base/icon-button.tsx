@@ -16,31 +16,41 @@ const ICON_COLORS = {
 
 const LARGE_DIAMETER = 56;
 
-interface IconButtonProps extends TouchableProps {
-  icon: IconName;
-  /** Read by screen readers. */
-  label: string;
+interface RoundButtonProps extends TouchableProps {
   variant?: keyof typeof ICON_COLORS;
   isLarge?: boolean;
 }
 
-export function IconButton({
-  icon,
-  label,
+export function RoundButton({
   variant = 'surface',
   isLarge = false,
   style,
   ...props
-}: IconButtonProps): ReactNode {
+}: RoundButtonProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
-      aria-label={label}
       style={[styles.button, styles[variant], isLarge && styles.large, style]}
       {...props}
-    >
-      <Icon name={icon} size={isLarge ? 'xl' : 'md'} color={ICON_COLORS[variant]} />
-    </Touchable>
+    />
+  );
+}
+
+interface IconButtonProps extends RoundButtonProps {
+  icon: IconName;
+  /** Read by screen readers. */
+  label: string;
+}
+
+export function IconButton({ icon, label, ...props }: IconButtonProps): ReactNode {
+  return (
+    <RoundButton aria-label={label} {...props}>
+      <Icon
+        name={icon}
+        size={props.isLarge ? 'xl' : 'md'}
+        color={ICON_COLORS[props.variant ?? 'surface']}
+      />
+    </RoundButton>
   );
 }
 

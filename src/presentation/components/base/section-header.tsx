@@ -47,7 +47,7 @@ const useStyles = createThemedStyles((colors) => ({
     columnGap: SPACING.md,
     marginTop: SPACING.xs,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, paddingVertical: SPACING.sm },
   rule: { flexGrow: 1, height: 1, backgroundColor: colors.border },
   action: { alignItems: 'flex-end', justifyContent: 'center' },
 }));

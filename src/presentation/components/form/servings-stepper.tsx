@@ -1,11 +1,17 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { RECIPE_LIMITS } from '@domain/recipes/recipe';
 import { formatCount } from '@domain/text/format-count';
 import { IconButton } from '@presentation/components/base/icon-button';
 import { Text } from '@presentation/components/base/text';
-import { SIZES } from '@presentation/theme/tokens';
+import { Touchable } from '@presentation/components/base/touchable';
+import { GridSheet } from '@presentation/components/overlays/grid-sheet';
+
+const SERVINGS_CELLS = Array.from({ length: RECIPE_LIMITS.maxServings }, (_, index) => ({
+  label: String(index + 1),
+  value: index + 1,
+}));
 
 interface ServingsStepperProps {
   servings: number;
@@ -20,6 +26,8 @@ export function ServingsStepper({
   buttonVariant,
   style,
 }: ServingsStepperProps): ReactNode {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
   function changeServings(nextServings: number): void {
     onChange(nextServings);
     AccessibilityInfo.announceForAccessibility(formatCount(nextServings, 'serving'));
@@ -34,9 +42,13 @@ export function ServingsStepper({
         disabled={servings <= RECIPE_LIMITS.minServings}
         onPress={() => changeServings(servings - 1)}
       />
-      <Text aria-label={formatCount(servings, 'serving')} variant="heading" style={styles.value}>
-        {servings}
-      </Text>
+      <Touchable
+        aria-label={formatCount(servings, 'serving')}
+        onPress={() => setIsSheetOpen(true)}
+        style={styles.value}
+      >
+        <Text variant="heading">{servings}</Text>
+      </Touchable>
       <IconButton
         icon="add"
         label="More servings"
@@ -44,11 +56,21 @@ export function ServingsStepper({
         disabled={servings >= RECIPE_LIMITS.maxServings}
         onPress={() => changeServings(servings + 1)}
       />
+      {isSheetOpen && (
+        <GridSheet
+          title="Servings"
+          cells={SERVINGS_CELLS}
+          columnCount={5}
+          selectedValue={servings}
+          onPick={changeServings}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  value: { minWidth: SIZES.touchTarget, textAlign: 'center', fontVariant: ['tabular-nums'] },
+  value: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -10,11 +10,10 @@ import Animated, {
 import { selectIsFavorite, toggleFavorite } from '@application/favorites/favorite-workflows';
 import type { Recipe } from '@domain/recipes/recipe';
 import { Icon } from '@presentation/components/base/icon';
-import { Touchable } from '@presentation/components/base/touchable';
+import { RoundButton } from '@presentation/components/base/icon-button';
 import { showSaveError } from '@presentation/components/overlays/toast';
 import { useApp, useAppState } from '@presentation/hooks/use-app';
-import { createThemedStyles } from '@presentation/theme/theme';
-import { DURATIONS_MS, RADII } from '@presentation/theme/tokens';
+import { DURATIONS_MS } from '@presentation/theme/tokens';
 
 const POP_SCALE = 1.3;
 const POP_TIMING = { duration: DURATIONS_MS.long / 2 };
@@ -26,7 +25,6 @@ interface FavoriteButtonProps {
 }
 
 export function FavoriteButton({ recipe, onToggle }: FavoriteButtonProps): ReactNode {
-  const styles = useStyles();
   const app = useApp();
   // The star subscribes by itself, so that a toggle re-renders neither its list nor other rows.
   const isFavorite = useAppState((state) => selectIsFavorite(state, recipe.id));
@@ -44,12 +42,11 @@ export function FavoriteButton({ recipe, onToggle }: FavoriteButtonProps): React
   }
 
   return (
-    <Touchable
+    <RoundButton
       role="checkbox"
       aria-label={`Favorite ${recipe.name}`}
       aria-checked={isFavorite}
       onPress={handlePress}
-      style={styles.button}
     >
       <Animated.View style={popStyle}>
         <Icon
@@ -58,15 +55,6 @@ export function FavoriteButton({ recipe, onToggle }: FavoriteButtonProps): React
           color={isFavorite ? 'favorite' : 'textSecondary'}
         />
       </Animated.View>
-    </Touchable>
+    </RoundButton>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  button: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.pill,
-    backgroundColor: colors.surface,
-  },
-}));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { RecipeFilters } from '@domain/search/recipe-filters';
-import { ChipScroller } from '@presentation/components/base/chip-group';
+import { HorizontalScroller } from '@presentation/components/layout/horizontal-scroller';
 import { FilterChip } from '@presentation/components/overlays/option-chips';
 
 import {
@@ -17,7 +17,7 @@ interface RecipeFilterChipsProps {
 
 export function RecipeFilterChips({ filters, onChange }: RecipeFilterChipsProps): ReactNode {
   return (
-    <ChipScroller>
+    <HorizontalScroller>
       <FilterChip
         label="Category"
         options={CATEGORY_FILTER_OPTIONS}
@@ -36,6 +36,6 @@ export function RecipeFilterChips({ filters, onChange }: RecipeFilterChipsProps)
         value={filters.source}
         onChange={(source) => onChange({ ...filters, source })}
       />
-    </ChipScroller>
+    </HorizontalScroller>
   );
 }

@@ -60,15 +60,13 @@ export function RecipeSummary({
 }: RecipeSummaryProps): ReactNode {
   const catalog = useAppState((state) => state.recipeIndex.catalog);
   const { hasLargeText } = usePageLayout();
+  const isEnlarged = isFeatured && !hasLargeText;
   return (
     <View style={styles.summary}>
-      <RecipeThumbnail
-        recipe={recipe}
-        style={isFeatured && !hasLargeText && styles.featuredThumbnail}
-      />
+      <RecipeThumbnail recipe={recipe} style={isEnlarged && styles.featuredThumbnail} />
       <View style={styles.text}>
         <Text
-          variant={isFeatured ? 'heading' : 'rowTitle'}
+          variant={isEnlarged ? 'heading' : 'rowTitle'}
           numberOfLines={hasLargeText ? undefined : 2}
         >
           {title ?? recipe.name}

@@ -10,7 +10,7 @@ import { Text } from '@presentation/components/base/text';
 import { useAnnouncement } from '@presentation/hooks/use-announcement';
 import { CATEGORY_IMAGES } from '@presentation/images/recipe-images';
 import { CATEGORY_COLORS } from '@presentation/theme/colors';
-import { RADII, SPACING } from '@presentation/theme/tokens';
+import { RADII, SIZES, SPACING } from '@presentation/theme/tokens';
 import { usePageLayout } from '@presentation/theme/use-page-layout';
 
 const HERO_HEIGHT = 156;
@@ -34,6 +34,7 @@ export function CategoryHero({ category, recipeCount }: CategoryHeroProps): Reac
         styles.hero,
         {
           minHeight: insets.top + HERO_HEIGHT,
+          paddingTop: insets.top + SIZES.header,
           marginHorizontal: -pageMargin,
           paddingHorizontal: pageMargin,
         },

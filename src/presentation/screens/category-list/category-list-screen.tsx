@@ -12,9 +12,9 @@ import {
 } from '@domain/recipes/category-list';
 import type { IndexEntry } from '@domain/search/recipe-index';
 import { Chip } from '@presentation/components/base/chip';
-import { ChipScroller } from '@presentation/components/base/chip-group';
 import type { Option } from '@presentation/components/base/selection';
 import { CollapsingHeader } from '@presentation/components/layout/collapsing-header';
+import { HorizontalScroller } from '@presentation/components/layout/horizontal-scroller';
 import { PageList } from '@presentation/components/layout/page-list';
 import { Screen } from '@presentation/components/layout/screen';
 import { SortChip } from '@presentation/components/overlays/option-chips';
@@ -85,7 +85,7 @@ export function CategoryListScreen({ route }: ScreenProps<'CategoryList'>): Reac
         ListHeaderComponent={
           <>
             <CategoryHero category={category} recipeCount={entries.length} />
-            <ChipScroller>
+            <HorizontalScroller>
               <SortChip options={SORT_OPTIONS} value={sortOrder} onChange={setSortOrder} />
               {[null, ...tags].map((tag) => (
                 <Chip
@@ -97,7 +97,7 @@ export function CategoryListScreen({ route }: ScreenProps<'CategoryList'>): Reac
                   onPress={() => setChosenTag(tag)}
                 />
               ))}
-            </ChipScroller>
+            </HorizontalScroller>
           </>
         }
       />

@@ -4,15 +4,12 @@ import { useState, type ReactNode } from 'react';
 import { deleteRecipe } from '@application/recipes/recipe-workflows';
 import type { PersonalRecipe } from '@domain/recipes/recipe';
 import { IconButton } from '@presentation/components/base/icon-button';
-import { ActionSheet } from '@presentation/components/overlays/action-sheet';
 import { ConfirmDialog } from '@presentation/components/overlays/confirm-dialog';
 import { showSaveError, showToast } from '@presentation/components/overlays/toast';
 import { useApp } from '@presentation/hooks/use-app';
 
-import { AddToListSheet } from './add-to-list-sheet';
 import { CollectionSheet } from './collection-sheet';
-
-type Overlay = 'actions' | 'collections' | 'shoppingList' | 'delete';
+import { RecipeMenu } from './recipe-menu';
 
 interface PersonalRecipeMenuProps {
   recipe: PersonalRecipe;
@@ -22,7 +19,7 @@ interface PersonalRecipeMenuProps {
 export function PersonalRecipeMenu({ recipe, servings }: PersonalRecipeMenuProps): ReactNode {
   const app = useApp();
   const navigation = useNavigation();
-  const [overlay, setOverlay] = useState<Overlay | null>(null);
+  const [overlay, setOverlay] = useState<'collections' | 'delete' | null>(null);
   const closeOverlay = (): void => setOverlay(null);
   const openEditor = (): void => navigation.navigate('RecipeEditor', { recipeId: recipe.id });
 
@@ -34,40 +31,25 @@ export function PersonalRecipeMenu({ recipe, servings }: PersonalRecipeMenuProps
   return (
     <>
       <IconButton icon="pencil" label="Edit" onPress={openEditor} />
-      <IconButton
-        icon="ellipsis-horizontal"
-        label="More actions"
-        onPress={() => setOverlay('actions')}
+      <RecipeMenu
+        recipe={recipe}
+        servings={servings}
+        actions={[
+          {
+            icon: 'folder-open-outline',
+            title: 'Add to collection',
+            onPress: () => setOverlay('collections'),
+          },
+          { icon: 'pencil', title: 'Edit recipe', onPress: openEditor },
+          {
+            icon: 'trash-outline',
+            title: 'Delete recipe',
+            isDestructive: true,
+            onPress: () => setOverlay('delete'),
+          },
+        ]}
       />
-      {overlay === 'actions' && (
-        <ActionSheet
-          title={recipe.name}
-          actions={[
-            { icon: 'pencil', title: 'Edit recipe', onPress: openEditor },
-            {
-              icon: 'folder-open-outline',
-              title: 'Add to collection',
-              onPress: () => setOverlay('collections'),
-            },
-            {
-              icon: 'cart-outline',
-              title: 'Add to shopping list',
-              onPress: () => setOverlay('shoppingList'),
-            },
-            {
-              icon: 'trash-outline',
-              title: 'Delete recipe',
-              isDestructive: true,
-              onPress: () => setOverlay('delete'),
-            },
-          ]}
-          onClose={closeOverlay}
-        />
-      )}
       {overlay === 'collections' && <CollectionSheet recipe={recipe} onClose={closeOverlay} />}
-      {overlay === 'shoppingList' && (
-        <AddToListSheet recipe={recipe} servings={servings} onClose={closeOverlay} />
-      )}
       {overlay === 'delete' && (
         <ConfirmDialog
           title="Delete this recipe?"

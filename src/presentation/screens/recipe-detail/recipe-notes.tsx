@@ -9,7 +9,7 @@ import { TextSection } from '@presentation/components/base/text-section';
 import { useAppState } from '@presentation/hooks/use-app';
 import { SPACING } from '@presentation/theme/tokens';
 
-import { DuplicateCard } from './built-in-recipe-menu';
+import { DuplicateCard } from './built-in-recipe-actions';
 import { CollectionsCard } from './collections-card';
 
 export function RecipeNotes({ recipe }: { recipe: Recipe }): ReactNode {

@@ -1,13 +1,13 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useDeferredValue, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Recipe } from '@domain/recipes/recipe';
 import { findSimilarRecipes } from '@domain/search/find-similar-recipes';
-import { ChipScroller } from '@presentation/components/base/chip-group';
 import { SectionHeader } from '@presentation/components/base/section-header';
 import { Text } from '@presentation/components/base/text';
 import { Touchable } from '@presentation/components/base/touchable';
+import { HorizontalScroller } from '@presentation/components/layout/horizontal-scroller';
 import { RecipeThumbnail } from '@presentation/components/recipes/recipe-image';
 import { useAppState } from '@presentation/hooks/use-app';
 import { RADII, SPACING } from '@presentation/theme/tokens';
@@ -17,6 +17,7 @@ const CARD_WIDTH = 104;
 
 export function SimilarDrinks({ recipe }: { recipe: Recipe }): ReactNode {
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const currentIndex = useAppState((state) => state.recipeIndex);
   // The section starts below the fold, so it renders after the first frame of the screen.
   const recipeIndex = useDeferredValue(currentIndex, null);
@@ -29,14 +30,14 @@ export function SimilarDrinks({ recipe }: { recipe: Recipe }): ReactNode {
   return (
     <>
       <SectionHeader title="Similar drinks" />
-      <ChipScroller>
+      <HorizontalScroller>
         {similarEntries.map(({ recipe: similarRecipe }) => (
           <Touchable
             key={similarRecipe.id}
             onPress={() =>
               navigation.dispatch(StackActions.push('RecipeDetail', { recipeId: similarRecipe.id }))
             }
-            style={styles.card}
+            style={[styles.card, { width: CARD_WIDTH * fontScale }]}
           >
             <RecipeThumbnail recipe={similarRecipe} style={styles.thumbnail} />
             <Text variant="captionStrong" numberOfLines={3}>
@@ -44,12 +45,12 @@ export function SimilarDrinks({ recipe }: { recipe: Recipe }): ReactNode {
             </Text>
           </Touchable>
         ))}
-      </ChipScroller>
+      </HorizontalScroller>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { width: CARD_WIDTH, gap: SPACING.xs },
-  thumbnail: { width: CARD_WIDTH, borderRadius: RADII.card },
+  card: { gap: SPACING.xs },
+  thumbnail: { width: '100%', borderRadius: RADII.card },
 });

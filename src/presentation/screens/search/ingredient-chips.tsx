@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { addChips, type SearchQuery } from '@domain/search/search-query';
 import { suggestIngredients } from '@domain/search/suggest-ingredients';
 import { Chip } from '@presentation/components/base/chip';
-import { ChipGroup, ChipScroller } from '@presentation/components/base/chip-group';
+import { ChipGroup } from '@presentation/components/base/chip-group';
+import { HorizontalScroller } from '@presentation/components/layout/horizontal-scroller';
 import { useAppState } from '@presentation/hooks/use-app';
 
 const SUGGESTION_COUNT = 10;
@@ -39,7 +40,7 @@ export function IngredientChips({
     <>
       {!isInline && <ChipGroup>{selectedChips}</ChipGroup>}
       {/* The key returns the line to its start when a chip is added or removed. */}
-      <ChipScroller key={chips.length}>
+      <HorizontalScroller key={chips.length}>
         {isInline && selectedChips}
         {suggestions.map((name) => (
           <Chip
@@ -51,7 +52,7 @@ export function IngredientChips({
             onPress={() => onChange({ text: '', chips: addChips(chips, name) })}
           />
         ))}
-      </ChipScroller>
+      </HorizontalScroller>
     </>
   );
 }

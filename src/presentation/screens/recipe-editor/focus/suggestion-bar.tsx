@@ -12,7 +12,7 @@ import {
 } from '@domain/editor/form-suggestions';
 import { appendTags } from '@domain/editor/form-values';
 import { Chip } from '@presentation/components/base/chip';
-import { ChipScroller } from '@presentation/components/base/chip-group';
+import { HorizontalScroller } from '@presentation/components/layout/horizontal-scroller';
 import { PageSection } from '@presentation/components/layout/page-section';
 import { useAppState } from '@presentation/hooks/use-app';
 import { createThemedStyles } from '@presentation/theme/theme';
@@ -33,7 +33,7 @@ function SuggestionChips({ suggestions, onPick }: SuggestionChipsProps): ReactNo
   }
   return (
     <PageSection role="toolbar" aria-label="Suggestions" style={styles.bar}>
-      <ChipScroller>
+      <HorizontalScroller>
         {suggestions.map((suggestion) => (
           <Chip
             key={suggestion}
@@ -42,7 +42,7 @@ function SuggestionChips({ suggestions, onPick }: SuggestionChipsProps): ReactNo
             onPress={() => onPick(suggestion)}
           />
         ))}
-      </ChipScroller>
+      </HorizontalScroller>
     </PageSection>
   );
 }

@@ -3,10 +3,10 @@ import { ActivityIndicator, View } from 'react-native';
 
 import type { CategoryId } from '@domain/recipes/category';
 import type { Photo } from '@domain/recipes/recipe';
-import { ChipScroller } from '@presentation/components/base/chip-group';
 import { Icon } from '@presentation/components/base/icon';
 import { Text } from '@presentation/components/base/text';
 import { Touchable } from '@presentation/components/base/touchable';
+import { HorizontalScroller } from '@presentation/components/layout/horizontal-scroller';
 import { ActionSheet, type SheetAction } from '@presentation/components/overlays/action-sheet';
 import { PhotoImage } from '@presentation/components/recipes/recipe-image';
 import { createThemedStyles, useTheme } from '@presentation/theme/theme';
@@ -49,7 +49,7 @@ export function PhotoStrip({
 
   return (
     <>
-      <ChipScroller>
+      <HorizontalScroller>
         {photos.map((photo, photoIndex) => (
           <Touchable
             key={photo.id}
@@ -75,7 +75,7 @@ export function PhotoStrip({
             style={styles.tile}
           />
         )}
-      </ChipScroller>
+      </HorizontalScroller>
       {selectedPhoto !== null && (
         <ActionSheet
           title="Photo"

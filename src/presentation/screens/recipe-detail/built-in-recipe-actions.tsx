@@ -1,17 +1,16 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { duplicateRecipe } from '@application/recipes/recipe-workflows';
 import type { BuiltInRecipe } from '@domain/recipes/recipe';
 import { Card } from '@presentation/components/base/card';
-import { IconButton } from '@presentation/components/base/icon-button';
 import { MenuRow } from '@presentation/components/base/menu-row';
-import { ActionSheet, type SheetAction } from '@presentation/components/overlays/action-sheet';
+import type { SheetAction } from '@presentation/components/overlays/action-sheet';
 import { showSaveError, showToast } from '@presentation/components/overlays/toast';
 import { useApp } from '@presentation/hooks/use-app';
 import { useExclusiveAction } from '@presentation/hooks/use-exclusive-action';
 
-import { AddToListSheet } from './add-to-list-sheet';
+import { RecipeMenu } from './recipe-menu';
 
 function useDuplicateAction(recipe: BuiltInRecipe): SheetAction {
   const app = useApp();
@@ -44,31 +43,5 @@ interface BuiltInRecipeMenuProps {
 
 export function BuiltInRecipeMenu({ recipe, servings }: BuiltInRecipeMenuProps): ReactNode {
   const duplicateAction = useDuplicateAction(recipe);
-  const [overlay, setOverlay] = useState<'actions' | 'shoppingList' | null>(null);
-  return (
-    <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label="More actions"
-        onPress={() => setOverlay('actions')}
-      />
-      {overlay === 'actions' && (
-        <ActionSheet
-          title={recipe.name}
-          actions={[
-            duplicateAction,
-            {
-              icon: 'cart-outline',
-              title: 'Add to shopping list',
-              onPress: () => setOverlay('shoppingList'),
-            },
-          ]}
-          onClose={() => setOverlay(null)}
-        />
-      )}
-      {overlay === 'shoppingList' && (
-        <AddToListSheet recipe={recipe} servings={servings} onClose={() => setOverlay(null)} />
-      )}
-    </>
-  );
+  return <RecipeMenu recipe={recipe} servings={servings} actions={[duplicateAction]} />;
 }
