@@ -27,7 +27,8 @@ async function pasteIngredients(page: Page): Promise<void> {
 async function fillRequiredFields(page: Page): Promise<void> {
   await fillField(page, 'Name', LONG_NAME);
   await pressButton(page, 'Category: Choose');
-  await chooseOption(page, 'Mocktails');
+  await captureState(page, 'editor-category-sheet');
+  await chooseOption(page, 'Party');
   await pasteIngredients(page);
   await fillField(
     page,
@@ -84,6 +85,15 @@ test('Return moves from an amount to a new ingredient row', async ({ page }) => 
   await expect(getByRole(page, 'textbox', 'Ingredient 2 name')).toBeFocused();
 });
 
+test('the unit sheet changes the unit of its row', async ({ page }) => {
+  await pressButton(page, 'Ingredient 1 unit: ml');
+  await captureState(page, 'editor-unit-sheet');
+
+  await chooseOption(page, 'tbsp');
+
+  await expect(getByRole(page, 'button', 'Ingredient 1 unit: tbsp')).toBeVisible();
+});
+
 test('dragging a handle reorders the ingredients', async ({ page }) => {
   await pasteIngredients(page);
   const handle = getByRole(page, 'button', 'Reorder ingredient 1');
@@ -109,7 +119,7 @@ test('a recipe with photos survives a reload', async ({ page }) => {
   await pressButton(page, 'Make cover photo');
   await fillRequiredFields(page);
   await pressButton(page, 'Save');
-  await expectText(page, 'Mocktails · My recipe');
+  await expectText(page, 'Party · My recipe');
   await captureState(page, 'recipe-detail-photos');
 
   await page.reload();

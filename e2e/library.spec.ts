@@ -21,6 +21,13 @@ test('Browse reaches the shopping list below the categories', async ({ page }) =
   await captureState(page, 'browse-scrolled');
 });
 
+test('Browse offers Retry when the library fails to load', async ({ page }) => {
+  await page.goto('/?library=error');
+
+  await expect(getByRole(page, 'button', 'Retry')).toBeVisible();
+  await captureState(page, 'browse-library-error');
+});
+
 test('a category list jumps to a letter and keeps that position', async ({ page }) => {
   await pressButton(page, /^Cocktails,/);
   await captureState(page, 'category-list');

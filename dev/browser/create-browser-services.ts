@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { AppServices } from '@domain/ports/app-services';
+import type { Library } from '@domain/recipes/library';
 import { loadLibrary } from '@infrastructure/device/load-library';
 import { playTimerAlert } from '@infrastructure/device/timer-alert';
 import { jszipArchiver } from '@infrastructure/zip/jszip-archiver';
@@ -14,6 +15,14 @@ import { openBrowserPhotoStorage } from './browser-photo-storage';
 import { browserShareService } from './browser-share-service';
 import { version } from '../../package.json';
 
+/** A bundled file cannot fail to load in a browser, so `?library=error` shows that state. */
+function loadBrowserLibrary(): Library {
+  if (new URLSearchParams(window.location.search).get('library') === 'error') {
+    throw new Error('The query parameter library is "error"');
+  }
+  return loadLibrary();
+}
+
 export async function createBrowserServices(): Promise<AppServices> {
   return {
     appVersion: version,
@@ -25,7 +34,7 @@ export async function createBrowserServices(): Promise<AppServices> {
     pdfRenderer: browserPdfRenderer,
     shareService: browserShareService,
     zipArchiver: jszipArchiver,
-    loadLibrary,
+    loadLibrary: loadBrowserLibrary,
     generateId: randomUUID,
     playTimerAlert,
     setNativeColorScheme: (colorScheme) => {

@@ -20,7 +20,7 @@ export const SAMPLE_RECIPES: readonly SampleRecipe[] = [
     category: 'lemonade',
     tags: ['Summer', 'Kid-friendly'],
     alcoholic: false,
-    glass: 'Jar',
+    glass: 'Pitcher',
     servings: 4,
     prepMinutes: 15,
     ingredients: [
@@ -35,7 +35,7 @@ export const SAMPLE_RECIPES: readonly SampleRecipe[] = [
     steps: [
       'Stir the honey and salt into the hot water until the spoon comes out clean.',
       'Let it cool for 5 minutes, then add the lemon juice and cold water.',
-      'Pour over ice and tuck a lemon slice into each jar.',
+      'Pour over ice and tuck a lemon slice into each glass.',
     ],
     servingTip: 'Carry it outside with a plate of ginger cookies.',
     info: '',
