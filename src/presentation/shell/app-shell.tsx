@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import type { AppContext } from '@application/app-context';
 import { OverlayProvider } from '@presentation/components/overlays/overlay-provider';
-import { ToastHost } from '@presentation/components/overlays/toast';
+import { ToastHost } from '@presentation/components/overlays/toast-host';
 import { AppProvider } from '@presentation/hooks/use-app';
 import { RootNavigator } from '@presentation/navigation/root-navigator';
 import { ThemeProvider } from '@presentation/theme/theme-provider';

@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 
 import type { ColorName } from '@presentation/theme/colors';
-import { createThemedStyles } from '@presentation/theme/theme';
-import { RADII } from '@presentation/theme/tokens';
 
 import { Icon, type IconName } from './icon';
-import { Touchable, type TouchableProps } from './touchable';
+import { RoundButton, type RoundButtonProps } from './round-button';
 
 const ICON_COLORS = {
   surface: 'text',
@@ -13,28 +11,6 @@ const ICON_COLORS = {
   secondary: 'primary',
   plain: 'textSecondary',
 } satisfies Record<string, ColorName>;
-
-const LARGE_DIAMETER = 56;
-
-interface RoundButtonProps extends TouchableProps {
-  variant?: keyof typeof ICON_COLORS;
-  isLarge?: boolean;
-}
-
-export function RoundButton({
-  variant = 'surface',
-  isLarge = false,
-  style,
-  ...props
-}: RoundButtonProps): ReactNode {
-  const styles = useStyles();
-  return (
-    <Touchable
-      style={[styles.button, styles[variant], isLarge && styles.large, style]}
-      {...props}
-    />
-  );
-}
 
 interface IconButtonProps extends RoundButtonProps {
   icon: IconName;
@@ -53,12 +29,3 @@ export function IconButton({ icon, label, ...props }: IconButtonProps): ReactNod
     </RoundButton>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  button: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.pill },
-  large: { width: LARGE_DIAMETER, height: LARGE_DIAMETER },
-  surface: { backgroundColor: colors.surface },
-  primary: { backgroundColor: colors.primary },
-  secondary: { backgroundColor: colors.primaryContainer },
-  plain: { backgroundColor: 'transparent' },
-}));

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon } from '@presentation/components/base/icon';
 import { Text } from '@presentation/components/base/text';
 import { useAnnouncement } from '@presentation/hooks/use-announcement';
-import { createThemedStyles } from '@presentation/theme/theme';
-import { RADII, SIZES, SPACING } from '@presentation/theme/tokens';
+import { SPACING } from '@presentation/theme/tokens';
 
 interface FieldMessageProps {
   message: string | undefined;
@@ -13,7 +12,6 @@ interface FieldMessageProps {
 }
 
 export function FieldMessage({ message, severity = 'error' }: FieldMessageProps): ReactNode {
-  const styles = useFieldStyles();
   useAnnouncement(message);
   if (message === undefined) {
     return null;
@@ -46,7 +44,6 @@ interface FieldProps {
 }
 
 export function Field({ label, errorMessage, style, children }: FieldProps): ReactNode {
-  const styles = useFieldStyles();
   return (
     <View style={[styles.field, style]}>
       <Text aria-hidden variant="captionStrong" color="textSecondary">
@@ -58,18 +55,8 @@ export function Field({ label, errorMessage, style, children }: FieldProps): Rea
   );
 }
 
-export const useFieldStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   field: { gap: SPACING.xs },
-  outline: {
-    minHeight: SIZES.field,
-    paddingHorizontal: SPACING.md,
-    backgroundColor: colors.surface,
-    borderColor: colors.outline,
-    borderRadius: RADII.field,
-    borderWidth: 1,
-  },
-  focused: { borderColor: colors.primary, outlineColor: colors.primary, outlineWidth: 1 },
-  invalid: { borderColor: colors.error, outlineColor: colors.error },
   message: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   messageText: { flex: 1 },
-}));
+});

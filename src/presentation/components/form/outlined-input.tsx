@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { SIZES, SPACING } from '@presentation/theme/tokens';
 
-import { useFieldStyles } from './field';
 import { TextInput, type TextInputProps } from './text-input';
+import { useFieldStyles } from './use-field-styles';
 
 export interface OutlinedInputProps extends TextInputProps {
   /** Read by screen readers. */

@@ -2,7 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode, type RefObject } from 'react';
 
-import { usePagePadding } from './page-scroll-view';
+import { usePagePadding } from './use-page-padding';
 
 interface PageListProps<Item> extends FlashListProps<Item> {
   ref?: RefObject<FlashListRef<Item> | null>;

@@ -1,16 +1,7 @@
 import type { ReactNode, Ref } from 'react';
-import { ScrollView, type ScrollViewProps, type ViewStyle } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView, type ScrollViewProps } from 'react-native';
 
-import { SPACING } from '@presentation/theme/tokens';
-import { usePageLayout } from '@presentation/theme/use-page-layout';
-
-/** Returns the padding that centers scrolling content and clears the home indicator. */
-export function usePagePadding(): ViewStyle {
-  const { pageMargin } = usePageLayout();
-  const insets = useSafeAreaInsets();
-  return { paddingHorizontal: pageMargin, paddingBottom: insets.bottom + SPACING.lg };
-}
+import { usePagePadding } from './use-page-padding';
 
 interface PageScrollViewProps extends ScrollViewProps {
   ref?: Ref<ScrollView>;

@@ -13,7 +13,8 @@ import type { ArtworkName } from '@presentation/images/artwork';
 import { SCRIM_COLOR } from '@presentation/theme/colors';
 import { DURATIONS_MS, RADII, SIZES, SPACING } from '@presentation/theme/tokens';
 
-import { DIALOG_HOST_NAME, useOverlay } from './overlay-provider';
+import { DIALOG_HOST_NAME } from './overlay-provider';
+import { useOverlay } from './use-overlay';
 
 const ARTWORK_DIAMETER = 112;
 

@@ -17,7 +17,7 @@ import { createThemedStyles } from '@presentation/theme/theme';
 import { DURATIONS_MS, RADII, SPACING } from '@presentation/theme/tokens';
 import { usePageLayout } from '@presentation/theme/use-page-layout';
 
-import { useOverlay } from './overlay-provider';
+import { useOverlay } from './use-overlay';
 
 const ANIMATION_CONFIG = { duration: DURATIONS_MS.long };
 

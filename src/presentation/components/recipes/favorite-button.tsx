@@ -10,7 +10,7 @@ import Animated, {
 import { selectIsFavorite, toggleFavorite } from '@application/favorites/favorite-workflows';
 import type { Recipe } from '@domain/recipes/recipe';
 import { Icon } from '@presentation/components/base/icon';
-import { RoundButton } from '@presentation/components/base/icon-button';
+import { RoundButton } from '@presentation/components/base/round-button';
 import { showSaveError } from '@presentation/components/overlays/toast';
 import { useApp, useAppState } from '@presentation/hooks/use-app';
 import { DURATIONS_MS } from '@presentation/theme/tokens';

@@ -11,8 +11,8 @@ import { PageScrollView } from '@presentation/components/layout/page-scroll-view
 import { SortChip } from '@presentation/components/overlays/option-chips';
 import { SIZES, SPACING } from '@presentation/theme/tokens';
 
+import { RecipeFootnote } from './recipe-footnote';
 import { RecipeRow } from './recipe-row';
-import { RecipeFootnote } from './recipe-summary';
 
 const SORT_OPTIONS: readonly Option<PersonalSortOrder>[] = [
   { value: 'updated', label: 'Last updated' },

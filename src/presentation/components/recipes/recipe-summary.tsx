@@ -1,46 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CATEGORY_LABELS } from '@domain/recipes/category';
 import { summarizeIngredients } from '@domain/recipes/ingredient-summary';
-import { isPersonalRecipe, type Recipe } from '@domain/recipes/recipe';
-import { formatMinutes } from '@domain/text/format-time';
+import { type Recipe } from '@domain/recipes/recipe';
 import { Text } from '@presentation/components/base/text';
 import { useAppState } from '@presentation/hooks/use-app';
 import { SPACING } from '@presentation/theme/tokens';
 import { usePageLayout } from '@presentation/theme/use-page-layout';
 
-import { RecipeThumbnail } from './recipe-image';
+import { RecipeFootnote } from './recipe-footnote';
+import { RecipeThumbnail } from './recipe-thumbnail';
 
 const FEATURED_THUMBNAIL_SIZE = 92;
-
-interface RecipeFootnoteProps {
-  recipe: Recipe;
-  hasCategory?: boolean;
-  hasOwner?: boolean;
-}
-
-/** "Cocktails · 5 min", or "My recipe · 5 min" for a personal recipe. */
-export function RecipeFootnote({
-  recipe,
-  hasCategory = true,
-  hasOwner = true,
-}: RecipeFootnoteProps): ReactNode {
-  const isPersonal = hasOwner && isPersonalRecipe(recipe);
-  const hasPrepTime = recipe.prepMinutes > 0;
-  return (
-    <>
-      {isPersonal && (
-        <Text variant="footnote" color="primary">
-          My recipe
-        </Text>
-      )}
-      {!isPersonal && hasCategory && CATEGORY_LABELS[recipe.category]}
-      {hasPrepTime && (isPersonal || hasCategory) && ' · '}
-      {hasPrepTime && formatMinutes(recipe.prepMinutes)}
-    </>
-  );
-}
 
 /** `title`, `caption` and `footnote` are inline text that replaces the default of that line. */
 export interface RecipeSummaryProps {

@@ -18,8 +18,8 @@ import { HorizontalScroller } from '@presentation/components/layout/horizontal-s
 import { PageList } from '@presentation/components/layout/page-list';
 import { Screen } from '@presentation/components/layout/screen';
 import { SortChip } from '@presentation/components/overlays/option-chips';
+import { RecipeFootnote } from '@presentation/components/recipes/recipe-footnote';
 import { RecipeRow } from '@presentation/components/recipes/recipe-row';
-import { RecipeFootnote } from '@presentation/components/recipes/recipe-summary';
 import { useAppState } from '@presentation/hooks/use-app';
 import type { ScreenProps } from '@presentation/navigation/routes';
 import { CATEGORY_COLORS } from '@presentation/theme/colors';

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { indexEntriesByInitial } from '@domain/recipes/category-list';
 import type { IndexEntry } from '@domain/search/recipe-index';
-import { RoundButton } from '@presentation/components/base/icon-button';
+import { RoundButton } from '@presentation/components/base/round-button';
 import { Text } from '@presentation/components/base/text';
 import { GridSheet } from '@presentation/components/overlays/grid-sheet';
 

@@ -9,7 +9,7 @@ import { Card } from '@presentation/components/base/card';
 import { Text } from '@presentation/components/base/text';
 import { Touchable } from '@presentation/components/base/touchable';
 import { CollectionMenu } from '@presentation/components/collections/collection-menu';
-import { RecipeThumbnail } from '@presentation/components/recipes/recipe-image';
+import { RecipeThumbnail } from '@presentation/components/recipes/recipe-thumbnail';
 import { createThemedStyles } from '@presentation/theme/theme';
 import { RADII, SPACING } from '@presentation/theme/tokens';
 

@@ -9,7 +9,7 @@ import { StackHeader } from '@presentation/components/layout/headers';
 import { Pager } from '@presentation/components/layout/pager';
 import { Screen } from '@presentation/components/layout/screen';
 import { MissingRecipe } from '@presentation/components/recipes/missing-recipe';
-import { PhotoImage } from '@presentation/components/recipes/recipe-image';
+import { PhotoImage } from '@presentation/components/recipes/photo-image';
 import { useAnnouncement } from '@presentation/hooks/use-announcement';
 import { useRecipe } from '@presentation/hooks/use-recipe';
 import type { ScreenProps } from '@presentation/navigation/routes';

@@ -7,7 +7,7 @@ import { SectionHeader } from '@presentation/components/base/section-header';
 import { Text } from '@presentation/components/base/text';
 import { ServingsStepper } from '@presentation/components/form/servings-stepper';
 import { UnitsControl } from '@presentation/components/form/units-control';
-import { useAmountOptions } from '@presentation/hooks/use-recipe';
+import { useAmountOptions } from '@presentation/hooks/use-amount-options';
 import { SPACING } from '@presentation/theme/tokens';
 
 import { AddToListSheet } from './add-to-list-sheet';

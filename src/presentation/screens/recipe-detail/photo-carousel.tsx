@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { PersonalRecipe } from '@domain/recipes/recipe';
 import { Touchable } from '@presentation/components/base/touchable';
 import { Pager } from '@presentation/components/layout/pager';
-import { PhotoImage } from '@presentation/components/recipes/recipe-image';
+import { PhotoImage } from '@presentation/components/recipes/photo-image';
 import { DARK_COLORS, SCRIM_COLOR } from '@presentation/theme/colors';
 import { RADII, SIZES, SPACING } from '@presentation/theme/tokens';
 

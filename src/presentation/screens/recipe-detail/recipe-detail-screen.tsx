@@ -16,7 +16,7 @@ import { createThemedStyles } from '@presentation/theme/theme';
 import { RADII, SIZES, SPACING } from '@presentation/theme/tokens';
 import { usePageLayout } from '@presentation/theme/use-page-layout';
 
-import { BuiltInRecipeMenu } from './built-in-recipe-actions';
+import { BuiltInRecipeMenu } from './built-in-recipe-menu';
 import { IngredientSection } from './ingredient-section';
 import { PersonalRecipeMenu } from './personal-recipe-menu';
 import { RecipeFooter } from './recipe-footer';

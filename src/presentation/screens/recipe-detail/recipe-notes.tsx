@@ -9,8 +9,8 @@ import { TextSection } from '@presentation/components/base/text-section';
 import { useAppState } from '@presentation/hooks/use-app';
 import { SPACING } from '@presentation/theme/tokens';
 
-import { DuplicateCard } from './built-in-recipe-actions';
 import { CollectionsCard } from './collections-card';
+import { DuplicateCard } from './duplicate-card';
 
 export function RecipeNotes({ recipe }: { recipe: Recipe }): ReactNode {
   const libraryUpdatedAt = useAppState((state) => state.library?.updatedAt);

@@ -8,7 +8,7 @@ import { SectionHeader } from '@presentation/components/base/section-header';
 import { Text } from '@presentation/components/base/text';
 import { Touchable } from '@presentation/components/base/touchable';
 import { HorizontalScroller } from '@presentation/components/layout/horizontal-scroller';
-import { RecipeThumbnail } from '@presentation/components/recipes/recipe-image';
+import { RecipeThumbnail } from '@presentation/components/recipes/recipe-thumbnail';
 import { useAppState } from '@presentation/hooks/use-app';
 import { RADII, SPACING } from '@presentation/theme/tokens';
 

@@ -1,28 +1,12 @@
 import { useState, type ReactNode } from 'react';
 
-import type { AppState } from '@application/app-context';
-import type { EditorDraft } from '@domain/editor/editor-draft';
-import { hasNewAlcoholicIngredient } from '@domain/editor/form-suggestions';
-import { convertRecipeToFormValues, createFormValues } from '@domain/editor/form-values';
 import { Screen } from '@presentation/components/layout/screen';
 import { DraftDialog } from '@presentation/components/recipes/draft-dialog';
 import { useApp } from '@presentation/hooks/use-app';
-import type { ScreenProps, StackParamList } from '@presentation/navigation/routes';
+import type { ScreenProps } from '@presentation/navigation/routes';
 
+import { createDraft } from './create-draft';
 import { RecipeForm } from './recipe-form';
-
-function createDraft(state: AppState, params: StackParamList['RecipeEditor']): EditorDraft {
-  const recipe = params.recipeId === undefined ? undefined : state.recipesById.get(params.recipeId);
-  if (recipe) {
-    return {
-      baseRecipe: { id: recipe.id, updatedAt: recipe.updatedAt },
-      values: convertRecipeToFormValues(recipe),
-    };
-  }
-  const values = createFormValues(state.settings.units, params);
-  const alcoholic = hasNewAlcoholicIngredient(state.recipeIndex.catalog, values.ingredients, []);
-  return { baseRecipe: null, values: { ...values, alcoholic } };
-}
 
 export function RecipeEditorScreen({ route, navigation }: ScreenProps<'RecipeEditor'>): ReactNode {
   const { store } = useApp();

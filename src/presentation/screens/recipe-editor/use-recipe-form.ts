@@ -7,6 +7,9 @@ export type RecipeFormApi = UseFormReturn<RecipeFormValues, unknown, RecipeField
 
 export type TextFieldName = FieldPathByValue<RecipeFormValues, string>;
 
+/** The fields that hold a list of rows. */
+export type SectionName = 'ingredients' | 'steps';
+
 export function useRecipeForm(): RecipeFormApi {
   return useFormContext<RecipeFormValues, unknown, RecipeFields>();
 }

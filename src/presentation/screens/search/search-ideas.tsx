@@ -7,10 +7,12 @@ import { Card } from '@presentation/components/base/card';
 import { SectionHeader } from '@presentation/components/base/section-header';
 import { Text } from '@presentation/components/base/text';
 import { Touchable } from '@presentation/components/base/touchable';
-import { RecipeThumbnail } from '@presentation/components/recipes/recipe-image';
+import { RecipeThumbnail } from '@presentation/components/recipes/recipe-thumbnail';
 import { useRecipe } from '@presentation/hooks/use-recipe';
 import { SIZES, SPACING } from '@presentation/theme/tokens';
 import { usePageLayout } from '@presentation/theme/use-page-layout';
+
+import { formatSearchInput } from './format-search-input';
 
 /** Each idea's terms, by the id of the built-in recipe that illustrates it. */
 const IDEAS: Record<SearchMode, Record<string, string[]>> = {
@@ -33,10 +35,6 @@ const IDEAS: Record<SearchMode, Record<string, string[]>> = {
     'green-juice': ['apple', 'ginger'],
   },
 };
-
-export function formatSearchInput({ mode, text, chips }: SearchInput): string {
-  return mode === 'name' ? text : chips.join(' + ');
-}
 
 interface IdeaCardProps {
   recipeId: string;

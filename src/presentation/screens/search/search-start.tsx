@@ -10,7 +10,8 @@ import { PageScrollView } from '@presentation/components/layout/page-scroll-view
 import { showSaveError } from '@presentation/components/overlays/toast';
 import { useApp, useAppState } from '@presentation/hooks/use-app';
 
-import { formatSearchInput, SearchIdeas } from './search-ideas';
+import { formatSearchInput } from './format-search-input';
+import { SearchIdeas } from './search-ideas';
 
 interface SearchStartProps {
   mode: SearchMode;

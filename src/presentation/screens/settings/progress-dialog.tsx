@@ -1,7 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ProgressListener } from '@application/backup/progress';
 import { Button } from '@presentation/components/base/button';
 import { ProgressBar } from '@presentation/components/base/progress-bar';
 import { Text } from '@presentation/components/base/text';
@@ -9,34 +8,7 @@ import { KeepScreenAwake } from '@presentation/components/layout/keep-screen-awa
 import { Dialog } from '@presentation/components/overlays/dialog';
 import { SPACING } from '@presentation/theme/tokens';
 
-interface Progress {
-  title: string;
-  fraction: number;
-  cancelTask: () => void;
-}
-
-type Task<Result> = (onProgress: ProgressListener, signal: AbortSignal) => Promise<Result>;
-
-interface ProgressTask {
-  /** Null until the running task first reports progress. */
-  progress: Progress | null;
-  runTask: <Result>(title: string, task: Task<Result>) => Promise<Result>;
-}
-
-export function useProgressTask(): ProgressTask {
-  const [progress, setProgress] = useState<Progress | null>(null);
-
-  function runTask<Result>(title: string, task: Task<Result>): Promise<Result> {
-    const controller = new AbortController();
-    const cancelTask = (): void => controller.abort();
-    return task(
-      (fraction) => setProgress({ title, fraction, cancelTask }),
-      controller.signal,
-    ).finally(() => setProgress(null));
-  }
-
-  return { progress, runTask };
-}
+import type { Progress } from './use-progress-task';
 
 export function ProgressDialog({ title, fraction, cancelTask }: Progress): ReactNode {
   return (

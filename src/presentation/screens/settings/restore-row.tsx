@@ -11,9 +11,10 @@ import { useApp } from '@presentation/hooks/use-app';
 import { useExclusiveAction } from '@presentation/hooks/use-exclusive-action';
 
 import { FailureDialog } from './failure-dialog';
-import { ProgressDialog, useProgressTask } from './progress-dialog';
+import { ProgressDialog } from './progress-dialog';
 import { RestorePreviewDialog } from './restore-preview-dialog';
 import { RestoreSummaryDialog } from './restore-summary-dialog';
+import { useProgressTask } from './use-progress-task';
 
 export function RestoreRow(): ReactNode {
   const app = useApp();

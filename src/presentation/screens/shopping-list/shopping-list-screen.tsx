@@ -1,52 +1,23 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { addToShoppingList, transferBoughtItems } from '@application/shopping/shopping-workflows';
-import { parseShoppingItems } from '@domain/parsing/parse-shopping-items';
+import { transferBoughtItems } from '@application/shopping/shopping-workflows';
 import { formatShoppingList } from '@domain/shopping/format-shopping-list';
 import { formatCount } from '@domain/text/format-count';
 import { Button } from '@presentation/components/base/button';
 import { EmptyState } from '@presentation/components/base/empty-state';
 import { IconButton } from '@presentation/components/base/icon-button';
-import { SearchField } from '@presentation/components/form/search-field';
 import { Footer } from '@presentation/components/layout/footer';
 import { StackHeader } from '@presentation/components/layout/headers';
 import { PageScrollView } from '@presentation/components/layout/page-scroll-view';
-import { PageSection } from '@presentation/components/layout/page-section';
 import { Screen } from '@presentation/components/layout/screen';
 import { showErrorToast, showSaveError, showToast } from '@presentation/components/overlays/toast';
 import { describeShareError } from '@presentation/error-messages';
 import { useApp, useAppState } from '@presentation/hooks/use-app';
-import { useExclusiveAction } from '@presentation/hooks/use-exclusive-action';
 import type { ScreenProps } from '@presentation/navigation/routes';
 
+import { AddItemField } from './add-item-field';
 import { ShoppingItems } from './shopping-items';
-
-function AddItemField(): ReactNode {
-  const app = useApp();
-  const catalog = useAppState((state) => state.recipeIndex.catalog);
-  const [text, setText] = useState('');
-  const [addTypedItems] = useExclusiveAction(() =>
-    addToShoppingList(app, parseShoppingItems(catalog, text)).then(
-      // Keeps what was typed during the commit.
-      () => setText((currentText) => currentText.replace(text, '')),
-      showSaveError,
-    ),
-  );
-  return (
-    <PageSection>
-      <SearchField
-        icon="add"
-        placeholder="Add an item, such as 6 limes"
-        enterKeyHint="done"
-        submitBehavior={text === '' ? 'blurAndSubmit' : 'submit'}
-        value={text}
-        onChangeText={setText}
-        onSubmitEditing={addTypedItems}
-      />
-    </PageSection>
-  );
-}
 
 export function ShoppingListScreen({ navigation }: ScreenProps<'ShoppingList'>): ReactNode {
   const app = useApp();

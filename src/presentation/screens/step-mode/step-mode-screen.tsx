@@ -14,9 +14,10 @@ import { Screen } from '@presentation/components/layout/screen';
 import { ConfirmDialog } from '@presentation/components/overlays/confirm-dialog';
 import { Sheet } from '@presentation/components/overlays/sheet';
 import { MissingRecipe } from '@presentation/components/recipes/missing-recipe';
+import { useAmountOptions } from '@presentation/hooks/use-amount-options';
 import { useAnnouncement } from '@presentation/hooks/use-announcement';
 import { useLeaveConfirmation } from '@presentation/hooks/use-leave-confirmation';
-import { useAmountOptions, useRecipe } from '@presentation/hooks/use-recipe';
+import { useRecipe } from '@presentation/hooks/use-recipe';
 import type { ScreenProps } from '@presentation/navigation/routes';
 
 import { IngredientCard } from './ingredient-card';

@@ -5,7 +5,7 @@ import { StyleSheet, Switch, View } from 'react-native';
 import { hasNewAlcoholicIngredient } from '@domain/editor/form-suggestions';
 import { Text } from '@presentation/components/base/text';
 import { Touchable } from '@presentation/components/base/touchable';
-import { useFieldStyles } from '@presentation/components/form/field';
+import { useFieldStyles } from '@presentation/components/form/use-field-styles';
 import { useAppState } from '@presentation/hooks/use-app';
 import { LIGHT_COLORS } from '@presentation/theme/colors';
 import { useTheme } from '@presentation/theme/theme';

@@ -3,8 +3,9 @@ import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { isDuplicateName } from '@domain/editor/draft-recipe';
-import { Field, FieldMessage, useFieldStyles } from '@presentation/components/form/field';
+import { Field, FieldMessage } from '@presentation/components/form/field';
 import { ServingsStepper } from '@presentation/components/form/servings-stepper';
+import { useFieldStyles } from '@presentation/components/form/use-field-styles';
 import { CATEGORY_OPTIONS } from '@presentation/components/recipes/filter-options';
 import { useAppState } from '@presentation/hooks/use-app';
 

@@ -11,9 +11,9 @@ import {
 
 import { FieldAnchor } from '../focus/field-anchor';
 import { useFocusTracker } from '../focus/focus-tracker';
-import type { TextFieldName } from '../use-recipe-form';
+import type { SectionName, TextFieldName } from '../use-recipe-form';
 
-export function FormError({ name }: { name: TextFieldName | 'ingredients' | 'steps' }): ReactNode {
+export function FormError({ name }: { name: TextFieldName | SectionName }): ReactNode {
   const { errors } = useFormState<RecipeFormValues>({ name });
   const error: FieldError | undefined = get(errors, name);
   return <FieldMessage message={error?.message ?? error?.root?.message} />;
@@ -24,7 +24,7 @@ interface FormInputProps extends OutlinedInputProps {
   /** Called for the Return key, which then keeps the keyboard open. */
   onNext?: () => void;
   /** The section whose errors also depend on this input. */
-  sectionName?: 'ingredients' | 'steps';
+  sectionName?: SectionName;
 }
 
 export function FormInput({ name, onNext, sectionName, ...props }: FormInputProps): ReactNode {

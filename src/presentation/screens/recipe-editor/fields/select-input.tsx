@@ -5,7 +5,7 @@ import { Icon } from '@presentation/components/base/icon';
 import { getSelectedLabel, type SelectionProps } from '@presentation/components/base/selection';
 import { Text } from '@presentation/components/base/text';
 import { Touchable } from '@presentation/components/base/touchable';
-import { useFieldStyles } from '@presentation/components/form/field';
+import { useFieldStyles } from '@presentation/components/form/use-field-styles';
 import { OptionSheet } from '@presentation/components/overlays/option-sheet';
 import { SPACING } from '@presentation/theme/tokens';
 

@@ -8,7 +8,7 @@ import { Text } from '@presentation/components/base/text';
 import { Touchable } from '@presentation/components/base/touchable';
 import { HorizontalScroller } from '@presentation/components/layout/horizontal-scroller';
 import { ActionSheet, type SheetAction } from '@presentation/components/overlays/action-sheet';
-import { PhotoImage } from '@presentation/components/recipes/recipe-image';
+import { PhotoImage } from '@presentation/components/recipes/photo-image';
 import { createThemedStyles, useTheme } from '@presentation/theme/theme';
 import { RADII, SPACING } from '@presentation/theme/tokens';
 

@@ -4,7 +4,7 @@ import DraggableFlatList, { type DragEndParams } from 'react-native-draggable-fl
 import type { FlatList } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { usePagePadding } from '@presentation/components/layout/page-scroll-view';
+import { usePagePadding } from '@presentation/components/layout/use-page-padding';
 
 import { useFocusTracker } from '../focus/focus-tracker';
 

@@ -4,11 +4,10 @@ import { useFieldArray } from 'react-hook-form';
 import type { RecipeFormValues } from '@domain/editor/editor-draft';
 
 import { useFocusTracker } from '../focus/focus-tracker';
-import { useRecipeForm, type TextFieldName } from '../use-recipe-form';
+import { useRecipeForm, type SectionName, type TextFieldName } from '../use-recipe-form';
 import type { ListItem } from './reorderable-list';
 import type { RowProps } from './row-card';
 
-type SectionName = 'ingredients' | 'steps';
 type Row = RecipeFormValues[SectionName][number];
 
 interface RowSectionOptions {

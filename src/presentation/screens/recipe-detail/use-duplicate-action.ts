@@ -1,18 +1,13 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
 
 import { duplicateRecipe } from '@application/recipes/recipe-workflows';
 import type { BuiltInRecipe } from '@domain/recipes/recipe';
-import { Card } from '@presentation/components/base/card';
-import { MenuRow } from '@presentation/components/base/menu-row';
 import type { SheetAction } from '@presentation/components/overlays/action-sheet';
 import { showSaveError, showToast } from '@presentation/components/overlays/toast';
 import { useApp } from '@presentation/hooks/use-app';
 import { useExclusiveAction } from '@presentation/hooks/use-exclusive-action';
 
-import { RecipeMenu } from './recipe-menu';
-
-function useDuplicateAction(recipe: BuiltInRecipe): SheetAction {
+export function useDuplicateAction(recipe: BuiltInRecipe): SheetAction {
   const app = useApp();
   const navigation = useNavigation();
 
@@ -25,23 +20,4 @@ function useDuplicateAction(recipe: BuiltInRecipe): SheetAction {
     duplicateRecipe(app, recipe).then(openCopy, showSaveError),
   );
   return { icon: 'copy-outline', title: 'Duplicate to My Recipes', onPress: createCopy };
-}
-
-export function DuplicateCard({ recipe }: { recipe: BuiltInRecipe }): ReactNode {
-  const duplicateAction = useDuplicateAction(recipe);
-  return (
-    <Card>
-      <MenuRow {...duplicateAction} hasChevron subtitle="Add your own twist, notes and photos" />
-    </Card>
-  );
-}
-
-interface BuiltInRecipeMenuProps {
-  recipe: BuiltInRecipe;
-  servings: number;
-}
-
-export function BuiltInRecipeMenu({ recipe, servings }: BuiltInRecipeMenuProps): ReactNode {
-  const duplicateAction = useDuplicateAction(recipe);
-  return <RecipeMenu recipe={recipe} servings={servings} actions={[duplicateAction]} />;
 }

@@ -1,19 +1,14 @@
 import { Image, type ImageContentFit } from 'expo-image';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { CategoryId } from '@domain/recipes/category';
-import { getRecipePhotos, type Photo, type Recipe } from '@domain/recipes/recipe';
+import { type Photo } from '@domain/recipes/recipe';
 import { CategoryGradient } from '@presentation/components/base/category-gradient';
 import { useApp } from '@presentation/hooks/use-app';
-import { CATEGORY_IMAGES, getIllustration } from '@presentation/images/recipe-images';
-import { RADII, SIZES } from '@presentation/theme/tokens';
+import { CATEGORY_IMAGES } from '@presentation/images/recipe-images';
 
-function Illustration({ source }: { source: number }): ReactNode {
-  return (
-    <Image source={source} recyclingKey={String(source)} contentFit="contain" style={styles.fill} />
-  );
-}
+import { Illustration } from './illustration';
 
 interface PhotoImageProps {
   photo: Photo;
@@ -44,31 +39,6 @@ export function PhotoImage({ photo, category, contentFit = 'cover' }: PhotoImage
   );
 }
 
-interface RecipeThumbnailProps {
-  recipe: Recipe;
-  style?: StyleProp<ViewStyle>;
-}
-
-/** The cover photo of `recipe`, or its illustration over the category gradient. */
-export function RecipeThumbnail({ recipe, style }: RecipeThumbnailProps): ReactNode {
-  const [coverPhoto] = getRecipePhotos(recipe);
-  return (
-    <CategoryGradient aria-hidden category={recipe.category} style={[styles.thumbnail, style]}>
-      {coverPhoto ? (
-        <PhotoImage photo={coverPhoto} category={recipe.category} />
-      ) : (
-        <Illustration source={getIllustration(recipe)} />
-      )}
-    </CategoryGradient>
-  );
-}
-
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  thumbnail: {
-    width: SIZES.thumbnail,
-    aspectRatio: 1,
-    borderRadius: RADII.field,
-    overflow: 'hidden',
-  },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,42 +8,14 @@ import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { Icon } from '@presentation/components/base/icon';
 import { Text } from '@presentation/components/base/text';
 import { Touchable } from '@presentation/components/base/touchable';
-import { describeSaveError } from '@presentation/error-messages';
 import { createThemedStyles } from '@presentation/theme/theme';
 import { DURATIONS_MS, FLOATING_SHADOW, RADII, SIZES, SPACING } from '@presentation/theme/tokens';
 import { usePageLayout } from '@presentation/theme/use-page-layout';
 
-const SHORT_VISIBILITY_MS = 3000;
-const LONG_VISIBILITY_MS = 7000;
+import type { ToastContent } from './toast';
+
 /** Clears the tab bar and the footer of a screen. */
 const BOTTOM_OFFSET = 84;
-
-interface ToastContent {
-  title: string;
-  message?: string;
-  isError?: boolean;
-  action?: { label: string; onPress: () => void };
-}
-
-export function showToast(content: ToastContent): void {
-  const needsAttention = content.isError === true || content.action !== undefined;
-  Toast.show({
-    type: 'themed',
-    props: content,
-    visibilityTime: needsAttention ? LONG_VISIBILITY_MS : SHORT_VISIBILITY_MS,
-  });
-  AccessibilityInfo.announceForAccessibility(
-    [content.title, content.message].filter(Boolean).join('. '),
-  );
-}
-
-export function showErrorToast(content: ToastContent): void {
-  showToast({ ...content, isError: true });
-}
-
-export function showSaveError(error: unknown): void {
-  showErrorToast(describeSaveError(error));
-}
 
 function ToastCard({ title, message, isError = false, action }: ToastContent): ReactNode {
   const styles = useStyles();
