@@ -1,3 +1,4 @@
+import type { EditorDraft } from '@domain/editor/editor-draft';
 import type { PersonalRecipe } from '@domain/recipes/recipe';
 import { isLatestVersion } from '@domain/user-data/recipe-version';
 import { removeDuplicateRecords } from '@domain/user-data/record-lists';
@@ -21,9 +22,29 @@ export function deriveRestoreChange(
   backupData: BackupData,
   mode: RestoreMode,
 ): UserDataChange {
-  return mode === 'replace'
-    ? deriveReplacement(userData, backupData)
-    : deriveMerge(userData, backupData);
+  const change =
+    mode === 'replace'
+      ? deriveReplacement(userData, backupData)
+      : deriveMerge(userData, backupData);
+  return { ...change, editorDraft: deriveEditorDraft(userData, change) };
+}
+
+/**
+ * Returns the draft with the collections that its base recipe gains in a restore. Saving the draft
+ * would otherwise remove the recipe from them again.
+ */
+function deriveEditorDraft(
+  { editorDraft, recipesById }: UserData,
+  { savedRecipes = [] }: UserDataChange,
+): EditorDraft | null {
+  const restoredRecipe = savedRecipes.find(({ id }) => id === editorDraft?.baseRecipe?.id);
+  if (editorDraft === null || restoredRecipe === undefined) {
+    return editorDraft;
+  }
+  const previousIds = recipesById.get(restoredRecipe.id)?.collectionIds ?? [];
+  const addedIds = restoredRecipe.collectionIds.filter((id) => !previousIds.includes(id));
+  const collectionIds = [...new Set([...editorDraft.values.collectionIds, ...addedIds])];
+  return { ...editorDraft, values: { ...editorDraft.values, collectionIds } };
 }
 
 function deriveReplacement(
