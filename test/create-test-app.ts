@@ -41,5 +41,6 @@ export async function createTestApp(
 /** Starts a new process on what `services` has persisted. */
 export async function restartTestApp({ services }: Pick<TestApp, 'services'>): Promise<TestApp> {
   services.storage.restart();
-  return { ...(await startApp(services)), services };
+  // Each process has its own AppServices object.
+  return { ...(await startApp({ ...services })), services };
 }

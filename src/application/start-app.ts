@@ -8,17 +8,18 @@ import { findUnreferencedFileNames } from '@domain/user-data/photo-references';
 import type { UserData } from '@domain/user-data/user-data';
 
 import type { AppContext, AppState } from './app-context';
+import { acquireStorage } from './storage/acquire-storage';
 import { createCommitChange } from './storage/commit-change';
 import { openDatabase } from './storage/database';
 import { ignoreError } from './storage/ignore-error';
 import { removePhotos } from './storage/remove-photos';
 
 /**
- * Loads the user data and the library. Rejects, having written nothing, when a storage read fails
- * and with `NewerDataError`.
+ * Loads the user data and the library. Rejects, having written nothing, with `NewerDataError` or
+ * the error of a failed storage read.
  */
 export async function startApp(services: AppServices): Promise<AppContext> {
-  const { storage, photoStorage, exportStorage } = services;
+  const { photoStorage, exportStorage } = services;
 
   // A listing that finishes after the database opens could include new photos, so it goes unused.
   let photoFileNames: string[] = [];
@@ -26,7 +27,7 @@ export async function startApp(services: AppServices): Promise<AppContext> {
     photoFileNames = fileNames;
   }, ignoreError);
 
-  const { database, userData, hasStorageDamage } = await openDatabase(storage);
+  const { database, userData, hasStorageDamage } = await openDatabase(acquireStorage(services));
   const store = createStore<AppState>(() => ({
     ...userData,
     ...loadLibraryState(services, userData),
