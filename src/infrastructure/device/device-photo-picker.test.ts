@@ -1,4 +1,5 @@
 import * as ImagePicker from 'expo-image-picker';
+import { Linking } from 'react-native';
 
 import { CameraPermissionError } from '@domain/errors';
 
@@ -99,4 +100,12 @@ test.each([
   imagePicker.getPendingResultAsync.mockResolvedValue(result);
 
   expect(await photoPicker.getPendingUris()).toEqual(expectedUris);
+});
+
+test('openPermissionSettings opens the system settings of the app', () => {
+  const openSettingsSpy = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+
+  photoPicker.openPermissionSettings();
+
+  expect(openSettingsSpy).toHaveBeenCalledTimes(1);
 });

@@ -105,6 +105,16 @@ test('reads null for a missing file', async () => {
   expect(await photoStorage.readBytes('missing.jpg')).toBeNull();
 });
 
+test('returns the byte count of a stored file', async () => {
+  await photoStorage.writeBytes('photo.jpg', BYTES);
+
+  expect(await photoStorage.getByteCount('photo.jpg')).toBe(BYTES.length);
+});
+
+test('returns a byte count of 0 for a missing file', async () => {
+  expect(await photoStorage.getByteCount('missing.jpg')).toBe(0);
+});
+
 test('stores photos in the document directory', async () => {
   await photoStorage.writeBytes('photo.jpg', BYTES);
 
