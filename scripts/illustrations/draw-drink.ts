@@ -22,7 +22,12 @@ import type { VesselContext } from './vessels/vessel';
 const MAX_OUTLINED_DIFFERENCE = 18;
 
 /** All variation is seeded from `id`, so the same drink always gives the same serving. */
-export function serveDrink({ id, category, glass, illustrationSpec: spec }: Drink): Serving {
+export function createDrinkServing({
+  id,
+  category,
+  glass,
+  illustrationSpec: spec,
+}: Drink): Serving {
   const context: VesselContext = {
     random: createRandom(id),
     liquidColor: getBottomColor(spec),
@@ -66,7 +71,7 @@ function needsOutline({ spec, vessel, backgroundColor }: Serving): boolean {
 }
 
 export function drawDrink(drink: Drink): Drawing {
-  const serving = serveDrink(drink);
+  const serving = createDrinkServing(drink);
   const drawing = drawServing(serving);
   const outlineColor = fadeColor(darkenColor(serving.backgroundColor, 1), 0.5);
   return [

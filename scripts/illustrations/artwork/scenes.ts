@@ -1,5 +1,5 @@
 import { CATEGORY_DRINKS } from '../category-drinks';
-import { drawDrink, drawServing, serveDrink } from '../draw-drink';
+import { drawDrink, drawServing, createDrinkServing } from '../draw-drink';
 import { createDrink } from '../drink';
 import * as objects from './objects';
 import { drawCherry } from '../garnishes/berries';
@@ -157,7 +157,10 @@ function drawCheers(): Drawing {
   });
   return [
     addMirrorImage([
-      applyTransform({ x: 47, y: -150, angle: -14, scale: 0.86 }, drawServing(serveDrink(drink))),
+      applyTransform(
+        { x: 47, y: -150, angle: -14, scale: 0.86 },
+        drawServing(createDrinkServing(drink)),
+      ),
       strokePath('M36 -200L58 -232', objects.GOLD, 9),
       fillCircle([104, -204], 7, WHITE),
     ]),

@@ -30,7 +30,7 @@ interface GarnishLayers {
 
 const STRAW_COLORS = ['#E5484D', '#12897F', '#F5A623', '#EE6C9A', '#3B82D6'];
 const LEFT_TO_RIGHT_ORDER: readonly InteriorDesign['kind'][] = ['sprig', 'float', 'piece', 'stalk'];
-/** The offset of a garnish that has the opening to itself. */
+/** The offset of each kind when no other garnish is near it. */
 const PREFERRED_OFFSETS = { sprig: -0.25, float: 0, piece: 0.8, stalk: 0.62 };
 /** Keeps the spout, on the left, uncovered. */
 const PITCHER_RIM_ANGLES = [10, 70, 120];
@@ -49,7 +49,7 @@ function getUtensils({ spec, vessel, random, backgroundColor }: Serving): StalkD
   return [{ kind: 'stalk', draw: (depth) => drawStraw(depth, color) }];
 }
 
-/** Returns the position of each rim garnish. They gather on the left if the right is occupied. */
+/** Returns the position of each rim garnish. They are grouped on the left if the right is occupied. */
 function getRimAngles(count: number, hasInteriorGarnish: boolean): number[] {
   if (count === 2 && hasInteriorGarnish) {
     return [186, 116];

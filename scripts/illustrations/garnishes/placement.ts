@@ -73,10 +73,10 @@ export function placeStalk(serving: Serving, { draw }: StalkDesign, offset: numb
   const { depth, ...transform } = getStandingPose(serving, offset);
   // A stalk behind a mound is raised, so that its tip stays visible.
   const [, topY] = getTopPoint(serving, [transform.x / getTopRadius(serving), 0]);
-  const lift = Math.max(0, -topY) * 0.75;
+  const elevation = Math.max(0, -topY) * 0.75;
   return submergeDrawing(
     serving,
-    applyTransform(transform, applyTransform({ y: -lift }, draw(depth + lift))),
+    applyTransform(transform, applyTransform({ y: -elevation }, draw(depth + elevation))),
   );
 }
 

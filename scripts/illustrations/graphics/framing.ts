@@ -7,9 +7,9 @@ export const IMAGE_SIZE = 720;
 const MEASURED_REGION: Box = { left: -450, top: -350, width: 900, height: 1000 };
 const UNITS_PER_MEASURED_PIXEL = 5;
 
-/** The share of the image's side that the drawing may span. */
+/** The fraction of the image's side that the drawing may span. */
 const CONTENT_FRACTION = 0.88;
-/** Limits magnification, so that a short glass fills the image without dwarfing a tall one. */
+/** Limits magnification, so that a short glass does not appear much larger than a tall one. */
 const MIN_VIEW_SIZE = 470;
 
 async function measureBounds(drawing: Drawing): Promise<Box> {

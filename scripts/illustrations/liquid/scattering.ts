@@ -3,7 +3,7 @@ import { getClearance, getRadius, getWallPoint } from '../graphics/profile';
 import type { Serving } from '../serving';
 
 const CANDIDATE_COUNT = 30;
-/** The share of its radius by which a new circle may overlap another. */
+/** The fraction of its radius by which a new circle may overlap another. */
 const MAX_OVERLAP = 0.45;
 
 /** Returns a random point on the front of the liquid, below any head. */

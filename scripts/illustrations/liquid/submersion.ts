@@ -27,8 +27,8 @@ export function submergeDrawing(serving: Serving, drawing: Drawing, minOpacity =
     head,
     topColor,
   } = serving;
-  const transparency = SUBMERGED_OPACITY[spec.texture] * Math.sqrt(getLightness(topColor));
-  const opacity = isOpaque ? 0 : Math.max(minOpacity, transparency);
+  const submergedOpacity = SUBMERGED_OPACITY[spec.texture] * Math.sqrt(getLightness(topColor));
+  const opacity = isOpaque ? 0 : Math.max(minOpacity, submergedOpacity);
   const waterline = `Q0 ${surfaceY + surfaceRadius * cavity.tilt * 0.6} ${-surfaceRadius} ${surfaceY}`;
   const cover = [
     applyClip(traceFrontWall(cavity, surfaceY - 1), [

@@ -1,3 +1,4 @@
+import { GLASS_TILT } from './glass-parts';
 import { fadeColor, fadeWhite, SHADOW_COLOR } from '../graphics/color';
 import { tracePoints, type Point } from '../graphics/geometry';
 import { createVerticalGradient } from '../graphics/gradients';
@@ -6,7 +7,7 @@ import { fillEllipse, fillPath } from '../graphics/shapes';
 import type { Drawing } from '../graphics/svg';
 
 /** Draws the shadow of an object of `radius` that stands at the given point. */
-export function drawShadow([x, y]: Point, radius: number, tilt = 0.19): Drawing {
+export function drawShadow([x, y]: Point, radius: number, tilt = GLASS_TILT): Drawing {
   const color = fadeColor(SHADOW_COLOR, 0.09);
   return [
     fillEllipse([x + 14, y + 5], [radius + 36, radius * tilt + 10], color),
