@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 import { AndroidConfig, compileModsAsync, type InfoPlist } from 'expo/config-plugins';
 
-import { SCHEMA_VERSION } from '@domain/settings/settings';
+import { SCHEMA_VERSION } from '@domain/user-data/schema-version';
 import { DARK_COLORS, LIGHT_COLORS } from '@presentation/theme/colors';
 
 import { version } from '../package.json';

@@ -1,4 +1,5 @@
 import type { Collection } from '@domain/collections/collection';
+import type { EditorDraft } from '@domain/editor/editor-draft';
 import type { Favorite } from '@domain/favorites/favorite';
 import { ingredientSchema, type Ingredient } from '@domain/ingredients/ingredient';
 import {
@@ -10,8 +11,24 @@ import {
   type Recipe,
   type RecipeContent,
 } from '@domain/recipes/recipe';
+import { DEFAULT_SETTINGS } from '@domain/settings/settings';
+import type { ShoppingItem } from '@domain/shopping/shopping-item';
+import type { UserData } from '@domain/user-data/user-data';
 
 const TIMESTAMP = '2026-06-01T12:00:00.000Z';
+
+/** Later than the default timestamp of every builder. */
+export const LATER_TIMESTAMP = '2026-07-01T12:00:00.000Z';
+
+export const EMPTY_USER_DATA: UserData = {
+  recipesById: new Map(),
+  collections: [],
+  favorites: [],
+  settings: DEFAULT_SETTINGS,
+  pantry: [],
+  shoppingList: [],
+  editorDraft: null,
+};
 
 let idCount = 0;
 
@@ -92,6 +109,29 @@ export function buildFavorite(recipe: Recipe, overrides: Partial<Favorite> = {})
     kind: isPersonalRecipe(recipe) ? 'personal' : 'builtin',
     addedAt: TIMESTAMP,
     ...overrides,
+  };
+}
+
+export function buildEditorDraft(photos: Photo[]): EditorDraft {
+  const blankFields = {
+    tagText: '',
+    prepMinutes: '',
+    ingredients: [],
+    steps: [],
+    notes: '',
+    collectionIds: [],
+  };
+  return { baseRecipe: null, values: { ...buildRecipeContent(), ...blankFields, photos } };
+}
+
+export function buildShoppingItem(ingredientId: string): ShoppingItem {
+  return {
+    ingredientId,
+    name: ingredientId,
+    quantities: [],
+    recipeNames: [],
+    notes: [],
+    isBought: false,
   };
 }
 

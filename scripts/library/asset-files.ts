@@ -7,8 +7,7 @@ import type { Library } from '@domain/recipes/library';
 import { builtInRecipeSchema, type BuiltInRecipe } from '@domain/recipes/recipe';
 import { resolveLines } from '@domain/recipes/resolved-line';
 import { capitalize } from '@domain/text/capitalize';
-import { compareText } from '@domain/text/compare-text';
-import { normalizeText } from '@domain/text/normalize-text';
+import { sortByName } from '@domain/user-data/sort-by-name';
 
 import { isOutdated, readOptionalFile, type OutputFile } from './output-file';
 import type { RecipeSource } from './read-recipe-sources';
@@ -50,10 +49,6 @@ function createBuiltInRecipe(source: RecipeSource, catalog: IngredientCatalog): 
     ingredients: source.ingredients.map((line) => ({ ...line, name: capitalize(line.name) })),
     imageAsset: source.id,
   });
-}
-
-function sortByName<Entry extends { name: string }>(entries: readonly Entry[]): Entry[] {
-  return [...entries].sort((a, b) => compareText(normalizeText(a.name), normalizeText(b.name)));
 }
 
 /** Does not parse the JSON, so that a build can replace a file that has merge conflict markers. */

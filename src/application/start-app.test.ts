@@ -2,10 +2,15 @@ import { setImmediate } from 'node:timers/promises';
 
 import { DEFAULT_SETTINGS } from '@domain/settings/settings';
 import { NewerDataError } from '@domain/user-data/schema-version';
-import { EMPTY_USER_DATA } from '@domain/user-data/user-data';
-import { buildBuiltInRecipe, buildPersonalRecipe, buildPhoto } from '@test/builders';
+import {
+  buildBuiltInRecipe,
+  buildEditorDraft,
+  buildPersonalRecipe,
+  buildPhoto,
+  EMPTY_USER_DATA,
+} from '@test/builders';
 import { createTestApp, restartTestApp } from '@test/create-test-app';
-import { buildDraft, buildFullData } from '@test/durability/data-helpers';
+import { buildFullData } from '@test/durability/data-helpers';
 import { FakeKeyValueStorage } from '@test/fakes/fake-key-value-storage';
 import { createFakeServices } from '@test/fakes/fake-services';
 
@@ -41,7 +46,7 @@ describe('the first launch', () => {
 
 describe('loading user data', () => {
   test('loads every kind of record', async () => {
-    const { recipes, ...records } = { ...buildFullData(), editorDraft: buildDraft([]) };
+    const { recipes, ...records } = { ...buildFullData(), editorDraft: buildEditorDraft([]) };
 
     const app = await createTestApp({ recipes, ...records });
 
@@ -113,7 +118,7 @@ describe('the cleanup at launch', () => {
   test('removes only the photos that neither a recipe nor the draft references', async () => {
     const app = await createTestApp({
       ...buildFullData(),
-      editorDraft: buildDraft([buildPhoto()]),
+      editorDraft: buildEditorDraft([buildPhoto()]),
     });
     const { photoStorage } = app.services;
     const referencedNames = await photoStorage.listFileNames();

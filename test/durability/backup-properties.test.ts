@@ -9,16 +9,12 @@ import {
   buildIngredientLine,
   buildPersonalRecipe,
   buildPhoto,
+  buildShoppingItem,
 } from '@test/builders';
 import { createTestApp, restartTestApp, type TestData } from '@test/create-test-app';
 
 import { createArchive, restoreArchive, unzipFiles, zipFiles } from './backup-helpers';
-import {
-  buildFullData,
-  buildShoppingItem,
-  getUserContent,
-  listOrphanedFileNames,
-} from './data-helpers';
+import { buildFullData, getUserContent, listOrphanedFileNames } from './data-helpers';
 
 const SEED = 20_260_601;
 

@@ -1,7 +1,7 @@
 import { startApp } from '@application/start-app';
 import { getRecipeShardId, getSlotKey } from '@application/storage/shards';
 import { StorageFullError } from '@domain/errors';
-import { buildPersonalRecipe, buildPhoto } from '@test/builders';
+import { buildPersonalRecipe, buildPhoto, LATER_TIMESTAMP } from '@test/builders';
 import { createTestApp, restartTestApp, type TestApp } from '@test/create-test-app';
 import { FakeKeyValueStorage, type StoragePlatform } from '@test/fakes/fake-key-value-storage';
 import type { FakeServices } from '@test/fakes/fake-services';
@@ -18,7 +18,7 @@ const fileNames = data.recipes.flatMap(({ photos }) => photos.map((photo) => pho
 const activeKey = getSlotKey(getRecipeShardId(recipe.id), 'a');
 const inactiveKey = getSlotKey(getRecipeShardId(recipe.id), 'b');
 const truncatedShard = JSON.stringify([recipe]).slice(0, -10);
-const laterVersion = { ...recipe, photos: [], updatedAt: '2026-07-01T12:00:00.000Z' };
+const laterVersion = { ...recipe, photos: [], updatedAt: LATER_TIMESTAMP };
 
 async function createDamagedServices(
   overwrites: Overwrites,
@@ -68,7 +68,7 @@ describe.each<[string, Overwrites, unknown[]]>([
   ],
   ['unparsable collections', { [getSlotKey('collections', 'a')]: '[' }, data.recipes],
   ['invalid settings', { [getSlotKey('settings', 'a')]: '[{"units":7}]' }, data.recipes],
-])('with %s', (_name, overwrites, healthyRecipes) => {
+])('with %s', (_name, overwrites, intactRecipes) => {
   test('reports the damage at one launch only', async () => {
     const app = await startDamagedApp(overwrites);
     const restartedApp = await restartTestApp(app);
@@ -77,14 +77,22 @@ describe.each<[string, Overwrites, unknown[]]>([
     expect(restartedApp.store.getState().hasStorageDamage).toBe(false);
   });
 
-  test('keeps every healthy recipe and every photo through a save and restarts', async () => {
+  test('keeps every intact recipe through a save and restarts', async () => {
     const app = await startDamagedApp(overwrites);
     const newRecipe = buildPersonalRecipe();
 
     await app.commitChange(() => ({ savedRecipes: [newRecipe] }));
     const restartedApp = await restartTestApp(await restartTestApp(app));
 
-    expect(getRecipes(restartedApp)).toEqual(new Set([...healthyRecipes, newRecipe]));
+    expect(getRecipes(restartedApp)).toEqual(new Set([...intactRecipes, newRecipe]));
+  });
+
+  test('keeps every photo through a save and restarts', async () => {
+    const app = await startDamagedApp(overwrites);
+
+    await app.commitChange(() => ({ savedRecipes: [buildPersonalRecipe()] }));
+    await restartTestApp(await restartTestApp(app));
+
     expect(await app.services.photoStorage.listFileNames()).toEqual(fileNames);
   });
 
@@ -93,7 +101,7 @@ describe.each<[string, Overwrites, unknown[]]>([
 
     const summary = await restoreArchive(await createTestApp(), archive, 'replace');
 
-    expect(summary.recipes.addedCount).toBe(healthyRecipes.length);
+    expect(summary.recipes.addedCount).toBe(intactRecipes.length);
   });
 
   describe.each<StoragePlatform>(['android', 'ios'])('on %s', (platform) => {
@@ -104,8 +112,8 @@ describe.each<[string, Overwrites, unknown[]]>([
       const app = await startApp(services);
       const restartedApp = await restartTestApp(await restartTestApp({ services }));
 
-      expect(getRecipes(app)).toEqual(new Set(healthyRecipes));
-      expect(getRecipes(restartedApp)).toEqual(new Set(healthyRecipes));
+      expect(getRecipes(app)).toEqual(new Set(intactRecipes));
+      expect(getRecipes(restartedApp)).toEqual(new Set(intactRecipes));
       expect(await services.photoStorage.listFileNames()).toEqual(fileNames);
     });
   });
@@ -156,11 +164,11 @@ test('deletes the photos of a deleted recipe, except those in quarantined text',
   expect(await app.services.photoStorage.listFileNames()).toEqual(fileNames);
 });
 
-test('Merge brings back the recipes of an unparsable shard', async () => {
-  const healthyApp = await createTestApp(data);
+test('Merge restores the recipes of an unparsable shard', async () => {
+  const intactApp = await createTestApp(data);
   const app = await startDamagedApp({ [activeKey]: truncatedShard });
 
-  await restoreArchive(app, await createArchive(healthyApp), 'merge');
+  await restoreArchive(app, await createArchive(intactApp), 'merge');
 
-  expect(getUserContent(await restartTestApp(app))).toEqual(getUserContent(healthyApp));
+  expect(getUserContent(await restartTestApp(app))).toEqual(getUserContent(intactApp));
 });

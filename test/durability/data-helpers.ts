@@ -1,7 +1,5 @@
-import type { EditorDraft } from '@domain/editor/editor-draft';
 import type { PersonalRecipe, Photo } from '@domain/recipes/recipe';
 import { DEFAULT_SETTINGS } from '@domain/settings/settings';
-import type { ShoppingItem } from '@domain/shopping/shopping-item';
 import { findUnreferencedFileNames } from '@domain/user-data/photo-references';
 import { userRecordsSchema, type UserRecords } from '@domain/user-data/user-data';
 import {
@@ -10,7 +8,7 @@ import {
   buildFavorite,
   buildPersonalRecipe,
   buildPhoto,
-  buildRecipeContent,
+  buildShoppingItem,
 } from '@test/builders';
 import type { TestApp } from '@test/create-test-app';
 
@@ -25,29 +23,6 @@ interface PhotoContent extends Omit<Photo, 'fileName'> {
 
 interface UserContent extends UserRecords {
   recipes: Record<string, Omit<PersonalRecipe, 'photos'> & { photos: PhotoContent[] }>;
-}
-
-export function buildDraft(photos: Photo[]): EditorDraft {
-  const blankFields = {
-    tagText: '',
-    prepMinutes: '',
-    ingredients: [],
-    steps: [],
-    notes: '',
-    collectionIds: [],
-  };
-  return { baseRecipe: null, values: { ...buildRecipeContent(), ...blankFields, photos } };
-}
-
-export function buildShoppingItem(ingredientId: string): ShoppingItem {
-  return {
-    ingredientId,
-    name: ingredientId,
-    quantities: [],
-    recipeNames: [],
-    notes: [],
-    isBought: false,
-  };
 }
 
 /** Returns 3 recipes with 4 photos, 1 collection, 2 favorites and every other backed-up record. */

@@ -1,16 +1,14 @@
 import { StorageFullError } from '@domain/errors';
-import { buildPersonalRecipe, buildPhoto } from '@test/builders';
+import { buildEditorDraft, buildPersonalRecipe, buildPhoto, LATER_TIMESTAMP } from '@test/builders';
 import { createTestApp, restartTestApp, type TestApp } from '@test/create-test-app';
 import { FakeKeyValueStorage, type StoragePlatform } from '@test/fakes/fake-key-value-storage';
 import { createFakeServices } from '@test/fakes/fake-services';
 
 import { createArchive, restoreArchive } from './backup-helpers';
-import { buildDraft, buildFullData, getUserContent, listOrphanedFileNames } from './data-helpers';
-
-const LATER_TIMESTAMP = '2026-07-01T12:00:00.000Z';
+import { buildFullData, getUserContent, listOrphanedFileNames } from './data-helpers';
 
 const draftPhoto = buildPhoto();
-const deviceData = { ...buildFullData(), editorDraft: buildDraft([draftPhoto]) };
+const deviceData = { ...buildFullData(), editorDraft: buildEditorDraft([draftPhoto]) };
 const [recipe] = deviceData.recipes;
 let archive: Uint8Array;
 
@@ -82,7 +80,7 @@ describe.each<StoragePlatform>(['android', 'ios'])('on %s', (platform) => {
       ['one failure', 1],
       ['a full disk', Infinity],
     ])('with %s at any write', (_fault, failureCount) => {
-      /** Resolves to the content that the operation's outcome promises. */
+      /** Resolves to the content that is expected after the operation's outcome. */
       function runWithFailure(app: TestApp, writeIndex: number): Promise<unknown> {
         app.services.storage.remainingWriteCount = writeIndex;
         app.services.storage.remainingFailureCount = failureCount;

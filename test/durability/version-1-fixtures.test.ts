@@ -9,7 +9,7 @@ import storedEntries from '@test/fixtures/version-1/storage.json';
 import { restoreArchive } from './backup-helpers';
 import { getUserContent } from './data-helpers';
 
-// The fixtures stand for data on users' devices. Never regenerate them.
+// The fixtures represent data on users' devices. Never regenerate them.
 function readFixture(fileName: string): Uint8Array {
   return new Uint8Array(readFileSync(path.join(__dirname, '../fixtures/version-1', fileName)));
 }

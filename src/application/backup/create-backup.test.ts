@@ -1,7 +1,7 @@
 import { AbortError } from '@domain/backup/backup-errors';
 import { MAX_BACKUP_BYTE_COUNTS } from '@domain/backup/backup-format';
 import { StorageFullError } from '@domain/errors';
-import { buildPersonalRecipe, buildPhoto } from '@test/builders';
+import { buildEditorDraft, buildPersonalRecipe, buildPhoto } from '@test/builders';
 import { createTestApp } from '@test/create-test-app';
 import {
   abortAtProgress,
@@ -11,7 +11,7 @@ import {
   pickArchive,
   unzipFiles,
 } from '@test/durability/backup-helpers';
-import { buildDraft, buildFullData } from '@test/durability/data-helpers';
+import { buildFullData } from '@test/durability/data-helpers';
 
 import { createBackup } from './create-backup';
 
@@ -26,7 +26,7 @@ test('writes the manifest, the data and each referenced photo once', async () =>
     buildPersonalRecipe({ photos: [photo] }),
     buildPersonalRecipe({ photos: [photo] }),
   ];
-  const app = await createTestApp({ recipes, editorDraft: buildDraft([buildPhoto()]) });
+  const app = await createTestApp({ recipes, editorDraft: buildEditorDraft([buildPhoto()]) });
 
   const files = await unzipFiles(await createArchive(app));
 
@@ -35,7 +35,7 @@ test('writes the manifest, the data and each referenced photo once', async () =>
 
 test('writes every record except the editor draft to data.json', async () => {
   const data = buildFullData();
-  const app = await createTestApp({ ...data, editorDraft: buildDraft([]) });
+  const app = await createTestApp({ ...data, editorDraft: buildEditorDraft([]) });
 
   const files = await unzipFiles(await createArchive(app));
 
@@ -78,16 +78,25 @@ test('reports progress from 0 to 1', async () => {
   expect(fractions).toEqual([0, 0.2, 0.4, 0.6, 0.8, 1]);
 });
 
-test('leaves out and counts a photo whose file is missing', async () => {
-  const [missingPhoto, photo] = [buildPhoto(), buildPhoto()];
-  const recipe = buildPersonalRecipe({ photos: [missingPhoto, photo] });
+test('counts a photo whose file is missing', async () => {
+  const missingPhoto = buildPhoto();
+  const recipe = buildPersonalRecipe({ photos: [missingPhoto, buildPhoto()] });
   const app = await createTestApp({ recipes: [recipe] });
   app.services.photoStorage.files.delete(missingPhoto.fileName);
 
   const result = await createBackup(app, ignoreProgress);
 
-  const backup = await pickArchive(app, getExportedBytes(app, result.file));
   expect(result).toMatchObject({ counts: { photos: 1 }, missingPhotoCount: 1 });
+});
+
+test('omits the reference to a photo whose file is missing', async () => {
+  const [missingPhoto, photo] = [buildPhoto(), buildPhoto()];
+  const recipe = buildPersonalRecipe({ photos: [missingPhoto, photo] });
+  const app = await createTestApp({ recipes: [recipe] });
+  app.services.photoStorage.files.delete(missingPhoto.fileName);
+
+  const backup = await pickArchive(app, await createArchive(app));
+
   expect(backup.data.recipes).toEqual([{ ...recipe, photos: [photo] }]);
 });
 

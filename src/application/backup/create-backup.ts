@@ -17,7 +17,7 @@ import { startProgress, throwIfAborted, type ProgressListener } from './progress
 export interface BackupResult {
   file: ExportedFile;
   counts: BackupCounts;
-  /** Referenced photos that were left out because their files do not exist. */
+  /** Referenced photos that were omitted because their files do not exist. */
   missingPhotoCount: number;
 }
 

@@ -53,7 +53,8 @@ export async function restoreBackup(
     }
     await app.commitChange((userData) => {
       throwIfAborted(signal);
-      // A recipe that wins only because of a concurrent commit has no photos to go with it.
+      // Only plannedRecipes have photo files, so a recipe that became restorable through a
+      // concurrent commit is skipped.
       const recipes = data.recipes
         .filter((recipe) => plannedRecipes.has(recipe) || !isRecipeRestored(userData, recipe, mode))
         .map((recipe) => renamePhotos(recipe, newFileNames));

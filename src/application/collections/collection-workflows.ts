@@ -1,13 +1,13 @@
 import type { AppContext } from '@application/app-context';
 import { setMembership } from '@domain/user-data/set-membership';
 
-/** Filing is not an edit, so `updatedAt` and `isSample` stay unchanged. */
-function fileRecipe<Recipe extends { collectionIds: string[] }>(
-  recipe: Recipe,
+/** A membership change is not an edit, so `updatedAt` and `isSample` stay unchanged. */
+function applyMembership<Fields extends { collectionIds: string[] }>(
+  fields: Fields,
   collectionId: string,
   isMember: boolean,
-): Recipe {
-  return { ...recipe, collectionIds: setMembership(recipe.collectionIds, collectionId, isMember) };
+): Fields {
+  return { ...fields, collectionIds: setMembership(fields.collectionIds, collectionId, isMember) };
 }
 
 /** Resolves to the id of the new collection. */
@@ -44,7 +44,7 @@ export function deleteCollection(app: AppContext, collectionId: string): Promise
     collections: collections.filter((collection) => collection.id !== collectionId),
     savedRecipes: [...recipesById.values()]
       .filter((recipe) => recipe.collectionIds.includes(collectionId))
-      .map((recipe) => fileRecipe(recipe, collectionId, false)),
+      .map((recipe) => applyMembership(recipe, collectionId, false)),
   }));
 }
 
@@ -61,11 +61,11 @@ export function setCollectionMembership(
   return app.commitChange(({ recipesById, editorDraft }) => {
     const recipe = recipesById.get(recipeId);
     return {
-      savedRecipes: recipe ? [fileRecipe(recipe, collectionId, isMember)] : [],
+      savedRecipes: recipe ? [applyMembership(recipe, collectionId, isMember)] : [],
       // Saving a postponed draft of the recipe would otherwise undo this change.
       editorDraft:
         editorDraft?.baseRecipe?.id === recipeId
-          ? { ...editorDraft, values: fileRecipe(editorDraft.values, collectionId, isMember) }
+          ? { ...editorDraft, values: applyMembership(editorDraft.values, collectionId, isMember) }
           : editorDraft,
     };
   });

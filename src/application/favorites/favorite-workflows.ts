@@ -28,7 +28,7 @@ export function applyPendingFavorites(
   return visibleFavorites;
 }
 
-/** Sets the favorite of `recipeId`, or removes it for null. Shows at once, and reverts on failure. */
+/** Sets the favorite of `recipeId`, or removes it for null. Optimistic: reverts on failure. */
 export async function setFavorite(
   app: AppContext,
   recipeId: string,

@@ -20,7 +20,7 @@ function deriveSampleLoadedChange(
 
 /**
  * Saves `fields` over `baseRecipe` and clears the editor draft in one commit. Creates a recipe
- * when `baseRecipe` is null, changed or gone. Resolves to the id of the saved recipe.
+ * when `baseRecipe` is null, changed or deleted. Resolves to the id of the saved recipe.
  */
 export async function saveRecipe(
   app: AppContext,

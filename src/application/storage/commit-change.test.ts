@@ -3,9 +3,9 @@ import { ZodError } from 'zod';
 import { RecordTooLargeError, StorageFullError } from '@domain/errors';
 import { DEFAULT_SETTINGS } from '@domain/settings/settings';
 import type { UserData, UserDataChange } from '@domain/user-data/user-data';
-import { buildCollection, buildPersonalRecipe, buildPhoto } from '@test/builders';
+import { buildCollection, buildEditorDraft, buildPersonalRecipe, buildPhoto } from '@test/builders';
 import { createTestApp, restartTestApp } from '@test/create-test-app';
-import { buildDraft, buildFullData, getUserContent } from '@test/durability/data-helpers';
+import { buildFullData, getUserContent } from '@test/durability/data-helpers';
 
 describe('the store', () => {
   test('gets the data and the index in one update', async () => {
@@ -99,7 +99,7 @@ describe('writes', () => {
     ['an invalid recipe', { savedRecipes: [buildPersonalRecipe({ servings: NaN })] }, ZodError],
     ['an invalid list record', { collections: [buildCollection({ name: ' ' })] }, ZodError],
     ['invalid settings', { settings: { ...DEFAULT_SETTINGS, schemaVersion: 0 } }, ZodError],
-    ['an invalid draft', { editorDraft: buildDraft([buildPhoto({ width: 0 })]) }, ZodError],
+    ['an invalid draft', { editorDraft: buildEditorDraft([buildPhoto({ width: 0 })]) }, ZodError],
     [
       'a shard over 1.5 MB of UTF-8',
       { savedRecipes: [buildPersonalRecipe({ info: '茶'.repeat(500_000) })] },
@@ -128,7 +128,11 @@ describe('writes', () => {
   test('keep commitRecord under 1,024 characters when all 70 shards exist', async () => {
     const recipes = Array.from({ length: 1000 }, () => buildPersonalRecipe());
 
-    const app = await createTestApp({ ...buildFullData(), recipes, editorDraft: buildDraft([]) });
+    const app = await createTestApp({
+      ...buildFullData(),
+      recipes,
+      editorDraft: buildEditorDraft([]),
+    });
 
     const { commitRecord, ...slots } = app.services.storage.getPersistedEntries();
     expect(Object.keys(slots)).toHaveLength(70);
@@ -140,7 +144,7 @@ describe('a photo file', () => {
   const photo = buildPhoto();
   const recipe = buildPersonalRecipe({ photos: [photo] });
   const copy = buildPersonalRecipe({ photos: [photo] });
-  const editorDraft = buildDraft([photo]);
+  const editorDraft = buildEditorDraft([photo]);
   const deletion = { deletedRecipeIds: [recipe.id] };
 
   test.each([

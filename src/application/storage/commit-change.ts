@@ -25,10 +25,10 @@ export function createCommitChange(
     const updateState = prepareStateUpdate(userData, change);
     await database.writeChange(change, () => store.setState(updateState));
 
-    const releasedNames = photoReferences
+    const unreferencedFileNames = photoReferences
       .applyChange(userData, change)
       .filter((fileName) => !database.quarantinedValues.some((value) => value.includes(fileName)));
-    await removePhotos(photoStorage, releasedNames);
+    await removePhotos(photoStorage, unreferencedFileNames);
   }
 
   return (deriveChange) => {
@@ -38,7 +38,7 @@ export function createCommitChange(
   };
 }
 
-/** Copies `recipesById` at once, so that less work shares a frame with the render after it. */
+/** Copies `recipesById` before the write, so that the copy and the render use separate frames. */
 function prepareStateUpdate(
   userData: UserData,
   change: ValidatedChange,

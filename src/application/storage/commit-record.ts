@@ -1,9 +1,12 @@
 import { z } from 'zod';
 
 import type { KeyValueStorage } from '@domain/ports/key-value-storage';
-import { SCHEMA_VERSION } from '@domain/settings/settings';
 import { parseJson } from '@domain/user-data/parse-json';
-import { findNewerSchemaVersion, NewerDataError } from '@domain/user-data/schema-version';
+import {
+  findNewerSchemaVersion,
+  NewerDataError,
+  SCHEMA_VERSION,
+} from '@domain/user-data/schema-version';
 
 import type { ShardId, Slot } from './shards';
 

@@ -29,13 +29,13 @@ interface OpenResult {
 
 /** Rejects, having written nothing, when a read fails or the data is of a newer version. */
 export async function openDatabase(storage: KeyValueStorage): Promise<OpenResult> {
-  const [storedData, earlierValues] = await Promise.all([
+  const [storedData, previousQuarantinedValues] = await Promise.all([
     readStoredData(storage),
     readQuarantinedValues(storage),
   ]);
   const { userData, damages } = storedData;
   const quarantineEntries: StorageEntry[] = damages.map((damage, index) =>
-    createQuarantineEntry(damage, earlierValues.length + index),
+    createQuarantineEntry(damage, previousQuarantinedValues.length + index),
   );
   const recipeShards = getChangedRecipeShards(new Map(), {
     savedRecipesById: userData.recipesById,
@@ -83,7 +83,10 @@ export async function openDatabase(storage: KeyValueStorage): Promise<OpenResult
   // A full disk must not prevent reading. The next write retries the repair and reports the error.
   await repairStorage().catch(ignoreError);
 
-  const quarantinedValues = [...earlierValues, ...quarantineEntries.map(([, value]) => value)];
+  const quarantinedValues = [
+    ...previousQuarantinedValues,
+    ...quarantineEntries.map(([, value]) => value),
+  ];
   return {
     database: { quarantinedValues, writeChange },
     userData,

@@ -7,7 +7,7 @@ interface PhotoReferenceCounter {
   applyChange(previousData: UserData, change: ValidatedChange): string[];
 }
 
-/** Recipes can share a photo file. Counting references spares a commit a scan of all recipes. */
+/** Recipes can share a photo file. Reference counts avoid a scan of all recipes per commit. */
 export function createPhotoReferenceCounter(userData: UserData): PhotoReferenceCounter {
   const referenceCounts = new Map<string, number>();
 

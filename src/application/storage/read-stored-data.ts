@@ -8,7 +8,7 @@ import { idSchema, type PersonalRecipe } from '@domain/recipes/recipe';
 import { DEFAULT_SETTINGS, settingsSchema } from '@domain/settings/settings';
 import { shoppingItemSchema } from '@domain/shopping/shopping-item';
 import { compiledRecipeSchema } from '@domain/user-data/compiled-recipe-schema';
-import { isLatestVersion } from '@domain/user-data/recipe-version';
+import { isNewerVersion } from '@domain/user-data/recipe-version';
 import { removeDuplicateRecords } from '@domain/user-data/record-lists';
 import type { UserData } from '@domain/user-data/user-data';
 
@@ -72,7 +72,7 @@ export async function readStoredData(storage: KeyValueStorage): Promise<StoredDa
 function indexLatestVersions(recipes: readonly PersonalRecipe[]): Map<string, PersonalRecipe> {
   const recipesById = new Map<string, PersonalRecipe>();
   for (const recipe of recipes) {
-    if (isLatestVersion(recipe, recipesById.get(recipe.id))) {
+    if (isNewerVersion(recipe, recipesById.get(recipe.id))) {
       recipesById.set(recipe.id, recipe);
     }
   }

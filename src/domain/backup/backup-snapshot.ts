@@ -1,6 +1,6 @@
-import { SCHEMA_VERSION } from '@domain/settings/settings';
 import { collectPhotoFileNames } from '@domain/user-data/photo-references';
 import { removeDuplicateRecords } from '@domain/user-data/record-lists';
+import { SCHEMA_VERSION } from '@domain/user-data/schema-version';
 import type { UserData } from '@domain/user-data/user-data';
 
 import {

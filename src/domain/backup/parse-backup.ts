@@ -1,11 +1,10 @@
 import { z } from 'zod';
 
 import type { PersonalRecipe } from '@domain/recipes/recipe';
-import { SCHEMA_VERSION } from '@domain/settings/settings';
 import { compiledRecipeSchema } from '@domain/user-data/compiled-recipe-schema';
 import { parseJson } from '@domain/user-data/parse-json';
 import { getRecordId, LIST_NAMES } from '@domain/user-data/record-lists';
-import { findNewerSchemaVersion } from '@domain/user-data/schema-version';
+import { findNewerSchemaVersion, SCHEMA_VERSION } from '@domain/user-data/schema-version';
 import { startTimeSlice } from '@domain/user-data/time-slice';
 
 import { InvalidBackupError } from './backup-errors';

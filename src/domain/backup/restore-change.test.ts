@@ -1,8 +1,14 @@
 import type { PersonalRecipe } from '@domain/recipes/recipe';
 import { DEFAULT_SETTINGS } from '@domain/settings/settings';
-import { EMPTY_USER_DATA, type UserDataChange } from '@domain/user-data/user-data';
-import { buildCollection, buildFavorite, buildPersonalRecipe, buildPhoto } from '@test/builders';
-import { buildShoppingItem } from '@test/durability/data-helpers';
+import type { UserDataChange } from '@domain/user-data/user-data';
+import {
+  buildCollection,
+  buildFavorite,
+  buildPersonalRecipe,
+  buildPhoto,
+  buildShoppingItem,
+  EMPTY_USER_DATA,
+} from '@test/builders';
 
 import type { BackupData } from './backup-format';
 import { deriveRestoreChange } from './restore-change';
@@ -31,8 +37,8 @@ test.each([
   ['device', '2026-06-01T13:00:00+02:00'],
   ['device', '2026-06-01T12:00:00Z'],
 ] as const)(
-  'against a device version of 12:00 UTC, the %s wins when the backup has %s',
-  (winner, updatedAt) => {
+  'Merge keeps the %s version when the device has 12:00 UTC and the backup has %s',
+  (expectedSource, updatedAt) => {
     const versions = {
       device: buildVersion('device', '2026-06-01T12:00:00.000Z'),
       backup: buildVersion('backup', updatedAt),
@@ -41,7 +47,7 @@ test.each([
     const change = mergeData({ recipes: [versions.device] }, { recipes: [versions.backup] });
 
     const collectionIds = ['shared', 'device', 'backup'];
-    expect(change.savedRecipes).toEqual([{ ...versions[winner], collectionIds }]);
+    expect(change.savedRecipes).toEqual([{ ...versions[expectedSource], collectionIds }]);
   },
 );
 

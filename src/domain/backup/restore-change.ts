@@ -1,6 +1,6 @@
 import type { EditorDraft } from '@domain/editor/editor-draft';
 import type { PersonalRecipe } from '@domain/recipes/recipe';
-import { isLatestVersion } from '@domain/user-data/recipe-version';
+import { isNewerVersion } from '@domain/user-data/recipe-version';
 import { removeDuplicateRecords } from '@domain/user-data/record-lists';
 import type { UserData, UserDataChange } from '@domain/user-data/user-data';
 
@@ -14,7 +14,7 @@ export function isRecipeRestored(
   recipe: PersonalRecipe,
   mode: RestoreMode,
 ): boolean {
-  return mode === 'replace' || isLatestVersion(recipe, userData.recipesById.get(recipe.id));
+  return mode === 'replace' || isNewerVersion(recipe, userData.recipesById.get(recipe.id));
 }
 
 export function deriveRestoreChange(
@@ -78,13 +78,13 @@ function deriveMerge(userData: UserData, backupData: BackupData): UserDataChange
 
 /** Returns `deviceRecipe` itself when `backupRecipe` contributes nothing. */
 function mergeRecipe(deviceRecipe: PersonalRecipe, backupRecipe: PersonalRecipe): PersonalRecipe {
-  const isBackupLater = isLatestVersion(backupRecipe, deviceRecipe);
+  const isBackupNewer = isNewerVersion(backupRecipe, deviceRecipe);
   const addedIds = backupRecipe.collectionIds.filter(
     (id) => !deviceRecipe.collectionIds.includes(id),
   );
-  if (!isBackupLater && addedIds.length === 0) {
+  if (!isBackupNewer && addedIds.length === 0) {
     return deviceRecipe;
   }
   const collectionIds = [...deviceRecipe.collectionIds, ...addedIds];
-  return { ...(isBackupLater ? backupRecipe : deviceRecipe), collectionIds };
+  return { ...(isBackupNewer ? backupRecipe : deviceRecipe), collectionIds };
 }

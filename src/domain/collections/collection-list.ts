@@ -1,6 +1,5 @@
 import type { PersonalRecipe } from '@domain/recipes/recipe';
-import { compareText } from '@domain/text/compare-text';
-import { normalizeText } from '@domain/text/normalize-text';
+import { sortByName } from '@domain/user-data/sort-by-name';
 
 import type { Collection } from './collection';
 
@@ -11,10 +10,7 @@ export interface CollectionWithRecipes {
 
 /** Returns a copy of `collections`, A-Z. */
 export function sortCollections(collections: readonly Collection[]): Collection[] {
-  return collections
-    .map((collection) => ({ collection, sortKey: normalizeText(collection.name) }))
-    .sort((a, b) => compareText(a.sortKey, b.sortKey))
-    .map(({ collection }) => collection);
+  return sortByName(collections);
 }
 
 /** Returns `collections` A-Z, each with its members in the order of `recipes`. */

@@ -6,7 +6,7 @@ import type { EditorDraft } from './editor-draft';
 
 /**
  * Returns the recipe that a Save overwrites. Returns undefined for a new recipe, and for one that
- * has changed or gone since the editor opened it.
+ * was changed or deleted after the editor opened it.
  */
 export function findEditedRecipe(
   recipesById: ReadonlyMap<string, PersonalRecipe>,

@@ -45,13 +45,13 @@ const MEASURING_UNITS = [
   'glass, glasses, shot glass, shot glasses',
   ...'part shot jigger measure spoon spoonful handful dollop drizzle sprinkle squeeze pump knob'
     .split(' ')
-    .map(listRegularForms),
+    .map(appendRegularPlural),
 ];
 const COUNTING_UNITS = [
   'leaf, leaves',
   ...'bottle jar tin packet sachet scoop stalk wedge wheel twist strip cube'
     .split(' ')
-    .map(listRegularForms),
+    .map(appendRegularPlural),
 ];
 
 const PARSER_OPTIONS = {
@@ -81,7 +81,7 @@ export interface UnitMatch {
   isCountable: boolean;
 }
 
-function listRegularForms(noun: string): string {
+function appendRegularPlural(noun: string): string {
   return `${noun}, ${noun}s`;
 }
 

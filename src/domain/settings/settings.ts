@@ -1,9 +1,7 @@
 import { z } from 'zod';
 
 import { unitSystemSchema } from '@domain/measurements/unit';
-
-/** The version of the storage and backup formats. */
-export const SCHEMA_VERSION = 1;
+import { SCHEMA_VERSION } from '@domain/user-data/schema-version';
 
 export const MAX_RECENT_SEARCH_COUNT = 10;
 

@@ -55,7 +55,7 @@ export function createRecipeShoppingItems(
   return addShoppingItems([], items);
 }
 
-/** Returns the `items` that `pantry` does not satisfy, which are selected to begin with. */
+/** Returns the `items` that `pantry` does not satisfy, which are the initial selection. */
 export function listItemsToBuy(
   catalog: IngredientCatalog,
   items: ShoppingList,

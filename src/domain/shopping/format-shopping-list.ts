@@ -5,23 +5,18 @@ import {
 import type { IngredientCatalog } from '@domain/ingredients/ingredient-catalog';
 import type { UnitSystem } from '@domain/measurements/unit';
 import { capitalize } from '@domain/text/capitalize';
-import { compareText } from '@domain/text/compare-text';
-import { normalizeText } from '@domain/text/normalize-text';
+import { sortByName } from '@domain/user-data/sort-by-name';
 
 import type { ShoppingItem } from './shopping-item';
 import type { ShoppingList } from './shopping-list';
 import { formatShoppingQuantities } from './shopping-quantities';
 
-/** Groups `list` by category, A-Z within each, so that ticking an item never moves it. */
+/** Groups `list` by category, A-Z within each, so that `isBought` never affects the order. */
 export function groupShoppingItems(
   catalog: IngredientCatalog,
   list: ShoppingList,
 ): IngredientGroup<ShoppingItem>[] {
-  const sortedItems = list
-    .map((item) => ({ item, nameKey: normalizeText(item.name) }))
-    .sort((a, b) => compareText(a.nameKey, b.nameKey))
-    .map(({ item }) => item);
-  return groupByIngredientCategory(catalog, sortedItems);
+  return groupByIngredientCategory(catalog, sortByName(list));
 }
 
 function formatItemLine({ name, quantities, notes }: ShoppingItem, unitSystem: UnitSystem): string {

@@ -1,7 +1,7 @@
 import type { PersonalRecipe } from '@domain/recipes/recipe';
 
 /** Whether `recipe` was updated at a later instant than `otherVersion`, or has no other version. */
-export function isLatestVersion(
+export function isNewerVersion(
   recipe: PersonalRecipe,
   otherVersion: PersonalRecipe | undefined,
 ): boolean {

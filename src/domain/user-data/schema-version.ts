@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { SCHEMA_VERSION } from '@domain/settings/settings';
+/** The version of the storage and backup formats. */
+export const SCHEMA_VERSION = 1;
 
 const newerRecordSchema = z.object({ schemaVersion: z.number().gt(SCHEMA_VERSION) });
 

@@ -1,9 +1,9 @@
 const TIME_SLICE_MS = 20;
 
-/** Divides one long operation into slices, between which the interface can draw. */
+/** Divides one long operation into slices, between which the UI can render. */
 export interface TimeSlice {
   isExpired(): boolean;
-  /** Gives the event loop a turn and starts the next slice, if the current one has expired. */
+  /** Yields to the event loop and starts the next slice, if the current one has expired. */
   yieldIfExpired(): Promise<void>;
 }
 

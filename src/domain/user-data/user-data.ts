@@ -4,7 +4,7 @@ import { collectionSchema } from '@domain/collections/collection';
 import { editorDraftSchema } from '@domain/editor/editor-draft';
 import { favoriteSchema } from '@domain/favorites/favorite';
 import { idSchema, type PersonalRecipe } from '@domain/recipes/recipe';
-import { DEFAULT_SETTINGS, settingsSchema } from '@domain/settings/settings';
+import { settingsSchema } from '@domain/settings/settings';
 import { shoppingItemSchema } from '@domain/shopping/shopping-item';
 
 /** Every kind of user data except recipes. A commit replaces each of these fields whole. */
@@ -29,13 +29,3 @@ export interface UserDataChange extends Partial<UserRecords> {
   savedRecipes?: readonly PersonalRecipe[];
   deletedRecipeIds?: readonly string[];
 }
-
-export const EMPTY_USER_DATA: UserData = {
-  recipesById: new Map(),
-  collections: [],
-  favorites: [],
-  settings: DEFAULT_SETTINGS,
-  pantry: [],
-  shoppingList: [],
-  editorDraft: null,
-};

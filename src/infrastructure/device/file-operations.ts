@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { File, FileMode, type Directory } from 'expo-file-system';
 
 import type { WriteChunk } from '@domain/ports/export-storage';
+import { yieldToEventLoop } from '@domain/user-data/time-slice';
 
 import { detectFullDisk } from './native-errors';
 
@@ -63,7 +64,7 @@ export async function readChunks(
     for (let offset = 0; offset < byteCount; offset += READ_CHUNK_BYTES) {
       onChunk(handle.readBytes(READ_CHUNK_BYTES), offset);
       // readBytes is synchronous, and only a macrotask lets the interface update.
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
     }
   } finally {
     handle.close();
