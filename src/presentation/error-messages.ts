@@ -40,7 +40,10 @@ function describeCause(error: unknown, defaultMessage: string): string {
   if (error instanceof InvalidBackupError) {
     return INVALID_BACKUP_CAUSES[error.reason];
   }
-  return error instanceof BackupTooLargeError ? BACKUP_LIMIT_CAUSES[error.limit] : defaultMessage;
+  if (error instanceof BackupTooLargeError) {
+    return BACKUP_LIMIT_CAUSES[error.limit];
+  }
+  return defaultMessage;
 }
 
 export function describeStartupError(error: unknown): ErrorText {
@@ -83,9 +86,9 @@ export function describeBackupError(error: unknown): ErrorText {
 }
 
 export function describeRestoreError(error: unknown): ErrorText {
-  const isFileFault = error instanceof InvalidBackupError || error instanceof BackupTooLargeError;
+  const isInvalidFile = error instanceof InvalidBackupError || error instanceof BackupTooLargeError;
   return {
-    title: isFileFault ? "This isn't a valid backup" : 'Couldn’t restore',
+    title: isInvalidFile ? "This isn't a valid backup" : 'Couldn’t restore',
     message: `${describeCause(error, 'Please try again.')} Your recipes are unchanged.`,
   };
 }

@@ -7,16 +7,22 @@ interface LeaveConfirmation {
   cancelLeave: () => void;
 }
 
-/** While `isRequired`, holds every way out of the screen: button, iOS swipe and Android back. */
+/** While `isRequired`, intercepts the screen's removal by button, iOS swipe or Android back. */
 export function useLeaveConfirmation(isRequired: boolean): LeaveConfirmation {
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(isRequired, ({ data }) => setPendingAction(data.action));
 
+  function confirmLeave(): void {
+    if (pendingAction !== null) {
+      navigation.dispatch(pendingAction);
+    }
+  }
+
   return {
     isPending: pendingAction !== null,
-    confirmLeave: () => pendingAction && navigation.dispatch(pendingAction),
+    confirmLeave,
     cancelLeave: () => setPendingAction(null),
   };
 }

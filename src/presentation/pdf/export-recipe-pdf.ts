@@ -1,6 +1,6 @@
 import type { AppContext } from '@application/app-context';
 import type { AppServices } from '@domain/ports/app-services';
-import { isPersonalRecipe, type Recipe } from '@domain/recipes/recipe';
+import { getRecipePhotos, type Recipe } from '@domain/recipes/recipe';
 import { getIllustration } from '@presentation/images/recipe-images';
 
 import { createPdfFileName } from './pdf-file-name';
@@ -12,7 +12,7 @@ function createCoverDataUri(
   recipe: Recipe,
 ): Promise<string> {
   const illustration = getIllustration(recipe);
-  const photo = isPersonalRecipe(recipe) ? recipe.photos[0] : undefined;
+  const [photo] = getRecipePhotos(recipe);
   if (photo === undefined) {
     return pdfRenderer.createImageDataUri(illustration);
   }

@@ -28,6 +28,12 @@ function CollectionNameForm({
   const [name, setName] = useState(collection?.name ?? '');
   const [errorMessage, setErrorMessage] = useState<string>();
 
+  function saveName(): Promise<unknown> {
+    return collection
+      ? renameCollection(app, collection.id, name)
+      : createCollection(app, name).then(onCreated);
+  }
+
   const [submitName] = useExclusiveAction(async () => {
     const otherCollections = app.store
       .getState()
@@ -37,10 +43,7 @@ function CollectionNameForm({
     if (validationMessage !== undefined) {
       return;
     }
-    const save = collection
-      ? renameCollection(app, collection.id, name)
-      : createCollection(app, name).then(onCreated);
-    await save.then(onClose, showSaveError);
+    await saveName().then(onClose, showSaveError);
   });
 
   return (

@@ -16,10 +16,10 @@ interface CollapsingHeaderProps {
   isCollapsed: boolean;
   heroStatusBarStyle: 'light' | 'dark';
   /** The trailing actions. */
-  children?: ReactNode;
+  children: ReactNode;
 }
 
-/** Buttons that float over a hero image, and gain a background and a title once it is gone. */
+/** Buttons that overlay a hero image. A background and `title` fade in while `isCollapsed`. */
 export function CollapsingHeader({
   title,
   isCollapsed,

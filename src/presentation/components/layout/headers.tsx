@@ -19,15 +19,14 @@ export function HeaderBar({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-export function BackButton({ isClose = false }: { isClose?: boolean }): ReactNode {
+export function BackButton(): ReactNode {
   const navigation = useNavigation();
-  return (
-    <IconButton
-      icon={isClose ? 'close' : 'chevron-back'}
-      label={isClose ? 'Close' : 'Back'}
-      onPress={() => navigation.goBack()}
-    />
-  );
+  return <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />;
+}
+
+function CloseButton(): ReactNode {
+  const navigation = useNavigation();
+  return <IconButton icon="close" label="Close" onPress={() => navigation.goBack()} />;
 }
 
 interface TabHeaderProps {
@@ -61,15 +60,19 @@ export function TabHeader({ title, overline }: TabHeaderProps): ReactNode {
 interface StackHeaderProps {
   title: string;
   /** Shows a close button in place of the back button. */
-  isTask?: boolean;
+  hasCloseButton?: boolean;
   /** The trailing actions. */
   children?: ReactNode;
 }
 
-export function StackHeader({ title, isTask = false, children }: StackHeaderProps): ReactNode {
+export function StackHeader({
+  title,
+  hasCloseButton = false,
+  children,
+}: StackHeaderProps): ReactNode {
   return (
     <HeaderBar>
-      <BackButton isClose={isTask} />
+      {hasCloseButton ? <CloseButton /> : <BackButton />}
       <Text
         role="heading"
         variant="heading"

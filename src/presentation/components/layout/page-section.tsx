@@ -4,7 +4,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACING } from '@presentation/theme/tokens';
 import { usePageLayout } from '@presentation/theme/use-page-layout';
 
-/** A stack of controls inside the page margins, fixed above a screen's scrolling content. */
+/** A non-scrolling stack of controls inside the page margins. */
 export function PageSection({ style, ...props }: ViewProps): ReactNode {
   const { pageMargin } = usePageLayout();
   return <View style={[styles.section, { paddingHorizontal: pageMargin }, style]} {...props} />;

@@ -8,6 +8,12 @@ import { RADII, SIZES, SPACING } from '@presentation/theme/tokens';
 
 import { Sheet } from './sheet';
 
+/** Returns slightly less than an equal share, so that rounding never wraps the last cell of a row. */
+function computeCellWidthPercent(columnCount: number): number {
+  const tenthsOfPercent = Math.floor(1000 / columnCount) - 1;
+  return tenthsOfPercent / 10;
+}
+
 interface GridSheetProps {
   title: string;
   /** A cell without a value is disabled. */
@@ -29,8 +35,7 @@ export function GridSheet({
   onClose,
 }: GridSheetProps): ReactNode {
   const styles = useStyles();
-  // Rounded down, so that rounding errors never wrap the last cell of a row.
-  const widthPercent = Math.floor(1000 / columnCount - 1) / 10;
+  const widthPercent = computeCellWidthPercent(columnCount);
 
   function pickValue(value: number): void {
     onClose();
@@ -48,7 +53,7 @@ export function GridSheet({
               key={label}
               aria-selected={isSelected}
               disabled={!isEnabled}
-              onPress={() => isEnabled && pickValue(value)}
+              onPress={isEnabled ? () => pickValue(value) : null}
               style={[styles.target, { width: `${widthPercent}%` }]}
             >
               <View style={[styles.cell, isSelected && styles.selectedCell]}>

@@ -20,7 +20,7 @@ export function useOverlay(onClose: () => void): void {
   });
 
   useEffect(() => {
-    // Both would cover the overlay's controls.
+    // The keyboard and a toast would cover the overlay's controls.
     Keyboard.dismiss();
     Toast.hide();
     setOverlayCount?.((count) => count + 1);

@@ -8,6 +8,15 @@ import { Dialog } from '@presentation/components/overlays/dialog';
 import { showSaveError } from '@presentation/components/overlays/toast';
 import { useApp, useAppState } from '@presentation/hooks/use-app';
 
+function describeDraft(draft: EditorDraft, isCopy: boolean): string {
+  const name = draft.values.name.trim();
+  const subject = name === '' ? 'a recipe' : `“${name}”`;
+  const message = `You were working on ${subject} when Brimful closed.`;
+  return isCopy
+    ? `${message} The original has since changed or gone, so this will be saved as a copy.`
+    : message;
+}
+
 interface DraftDialogProps {
   draft: EditorDraft;
   onContinue: () => void;
@@ -24,19 +33,13 @@ export function DraftDialog({
 }: DraftDialogProps): ReactNode {
   const app = useApp();
   const recipesById = useAppState((state) => state.recipesById);
-  const name = draft.values.name.trim();
   const isCopy =
     draft.baseRecipe !== null && findEditedRecipe(recipesById, draft.baseRecipe) === undefined;
-  const message = `You were working on ${name === '' ? 'a recipe' : `“${name}”`} when Brimful closed.`;
   return (
     <Dialog
       artwork="noRecipes"
       title="Finish your recipe?"
-      message={
-        isCopy
-          ? `${message} The original has since changed or gone, so this will be saved as a copy.`
-          : message
-      }
+      message={describeDraft(draft, isCopy)}
       onClose={onClose}
     >
       <Button label="Continue editing" onPress={onContinue} />

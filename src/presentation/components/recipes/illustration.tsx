@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 export function Illustration({ source }: { source: number }): ReactNode {

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { CategoryId } from '@domain/recipes/category';
-import { type Photo } from '@domain/recipes/recipe';
+import type { Photo } from '@domain/recipes/recipe';
 import { CategoryGradient } from '@presentation/components/base/category-gradient';
 import { useApp } from '@presentation/hooks/use-app';
 import { CATEGORY_IMAGES } from '@presentation/images/recipe-images';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { summarizeIngredients } from '@domain/recipes/ingredient-summary';
-import { type Recipe } from '@domain/recipes/recipe';
+import type { Recipe } from '@domain/recipes/recipe';
 import { Text } from '@presentation/components/base/text';
 import { useAppState } from '@presentation/hooks/use-app';
 import { SPACING } from '@presentation/theme/tokens';

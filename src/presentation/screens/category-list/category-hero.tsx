@@ -14,6 +14,7 @@ import { RADII, SIZES, SPACING } from '@presentation/theme/tokens';
 import { usePageLayout } from '@presentation/theme/use-page-layout';
 
 const HERO_HEIGHT = 156;
+const MAX_IMAGE_WIDTH_FRACTION = 0.42;
 
 interface CategoryHeroProps {
   category: CategoryId;
@@ -24,7 +25,7 @@ export function CategoryHero({ category, recipeCount }: CategoryHeroProps): Reac
   const insets = useSafeAreaInsets();
   const { pageMargin, contentWidth, hasLargeText } = usePageLayout();
   const labelStyle = { color: CATEGORY_COLORS[category].label };
-  const imageSize = Math.min(HERO_HEIGHT - SPACING.sm, contentWidth * 0.42);
+  const imageSize = Math.min(HERO_HEIGHT - SPACING.sm, contentWidth * MAX_IMAGE_WIDTH_FRACTION);
   const countText = formatCount(recipeCount, 'drink');
   useAnnouncement(countText);
   return (

@@ -15,9 +15,20 @@ interface LetterPickerProps {
   onPick: (entryIndex: number) => void;
 }
 
+interface LetterSheetProps extends LetterPickerProps {
+  onClose: () => void;
+}
+
+function LetterSheet({ entries, onPick, onClose }: LetterSheetProps): ReactNode {
+  const firstIndexes = indexEntriesByInitial(entries);
+  const cells = INITIALS.map((initial) => ({ label: initial, value: firstIndexes.get(initial) }));
+  return (
+    <GridSheet title={TITLE} cells={cells} columnCount={6} onPick={onPick} onClose={onClose} />
+  );
+}
+
 export function LetterPicker({ entries, onPick }: LetterPickerProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const firstIndexes = isOpen ? indexEntriesByInitial(entries) : null;
   return (
     <>
       <RoundButton aria-label={TITLE} onPress={() => setIsOpen(true)}>
@@ -25,15 +36,7 @@ export function LetterPicker({ entries, onPick }: LetterPickerProps): ReactNode 
           ABC
         </Text>
       </RoundButton>
-      {firstIndexes !== null && (
-        <GridSheet
-          title={TITLE}
-          cells={INITIALS.map((initial) => ({ label: initial, value: firstIndexes.get(initial) }))}
-          columnCount={6}
-          onPick={onPick}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
+      {isOpen && <LetterSheet entries={entries} onPick={onPick} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

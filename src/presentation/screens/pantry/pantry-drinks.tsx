@@ -20,12 +20,11 @@ import { BuyNextCard } from './buy-next-card';
 function PantryMatchRow({ match }: { match: PantryMatch }): ReactNode {
   const recipeIndex = useAppState((state) => state.recipeIndex);
   const { missingName, substitutions } = describePantryMatch(recipeIndex, match);
-  const notes = [
-    ...(missingName === null ? [] : [`Needs ${missingName}`]),
-    ...substitutions.map(
-      ({ ingredientName, substituteName }) => `Use ${substituteName} for ${ingredientName}`,
-    ),
-  ];
+  const substitutionNotes = substitutions.map(
+    ({ ingredientName, substituteName }) => `Use ${substituteName} for ${ingredientName}`,
+  );
+  const notes =
+    missingName === null ? substitutionNotes : [`Needs ${missingName}`, ...substitutionNotes];
   const footnote = (
     <Text variant="footnote" color="primary">
       {notes.join(' · ')}

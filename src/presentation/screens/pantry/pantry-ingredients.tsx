@@ -21,20 +21,44 @@ import { showSaveError } from '@presentation/components/overlays/toast';
 import { useApp, useAppState } from '@presentation/hooks/use-app';
 import { SPACING } from '@presentation/theme/tokens';
 
-interface GroupRowProps {
+interface Row {
+  group: IngredientGroup<PantryItem>;
+  /** Null for the header row of `group`. */
+  item: PantryItem | null;
+  isExpanded: boolean;
+  isLast: boolean;
+}
+
+function listGroupRows(group: IngredientGroup<PantryItem>, isExpanded: boolean): Row[] {
+  const items = isExpanded ? group.items : [];
+  const headerRow = { group, item: null, isExpanded, isLast: items.length === 0 };
+  const itemRows = items.map((item) => ({
+    group,
+    item,
+    isExpanded,
+    isLast: item === items.at(-1),
+  }));
+  return [headerRow, ...itemRows];
+}
+
+function getRowKey({ group, item }: Row): string {
+  return item === null ? group.category : `${group.category}/${item.ingredientId}`;
+}
+
+interface GroupHeaderProps {
   group: IngredientGroup<PantryItem>;
   isExpanded: boolean;
   onToggle: () => void;
 }
 
-function GroupRow({ group, isExpanded, onToggle }: GroupRowProps): ReactNode {
+function GroupHeader({ group, isExpanded, onToggle }: GroupHeaderProps): ReactNode {
   const pantry = useAppState((state) => state.pantry);
   const ownedNames = group.items
     .filter((item) => pantry.includes(item.ingredientId))
     .map((item) => item.name);
   const hasOwnedItems = ownedNames.length > 0;
   return (
-    <Touchable aria-expanded={isExpanded} onPress={onToggle} style={styles.groupRow}>
+    <Touchable aria-expanded={isExpanded} onPress={onToggle} style={styles.groupHeader}>
       <View style={styles.groupText}>
         <Text variant="rowTitle">{group.label}</Text>
         <Text
@@ -86,9 +110,9 @@ export function PantryIngredients(): ReactNode {
 
   const isSearching = searchText.trim() !== '';
   const rows = listPantryGroups(recipeIndex, pantry, searchText).flatMap((group) => {
-    const isExpanded = isSearching !== toggledCategories.includes(group.category);
-    const items = isExpanded ? [null, ...group.items] : [null];
-    return items.map((item) => ({ group, item, isExpanded, isLast: item === items.at(-1) }));
+    const isToggled = toggledCategories.includes(group.category);
+    const isExpanded = isSearching ? !isToggled : isToggled;
+    return listGroupRows(group, isExpanded);
   });
 
   return (
@@ -103,15 +127,15 @@ export function PantryIngredients(): ReactNode {
       <PageList
         data={rows}
         scrollResetKey={searchText}
-        keyExtractor={({ group, item }) => `${group.category}/${item?.ingredientId}`}
-        getItemType={({ item }) => (item ? 'item' : 'group')}
+        keyExtractor={getRowKey}
+        getItemType={({ item }) => (item ? 'item' : 'header')}
         renderItem={({ item: { group, item, isExpanded, isLast } }) => (
           <View style={isLast && styles.lastRow}>
             <CardSegment isFirst={item === null} isLast={isLast}>
               {item ? (
                 <ItemRow item={item} />
               ) : (
-                <GroupRow
+                <GroupHeader
                   group={group}
                   isExpanded={isExpanded}
                   onToggle={() => toggleGroup(group.category)}
@@ -135,7 +159,7 @@ export function PantryIngredients(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  groupRow: {
+  groupHeader: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

@@ -18,7 +18,7 @@ type Segment = 'drinks' | 'pantry';
 export function PantryScreen({ navigation }: ScreenProps<'Pantry'>): ReactNode {
   const pantryCount = useAppState((state) => state.pantry.length);
   const drinksView = pantryCount === 0 ? 'setup' : 'drinks';
-  // The setup view stays open after its first tick, until the user asks for the drinks.
+  // Not derived from pantryCount, so that the setup view stays open after the first item is checked.
   const [view, setView] = useState<Segment | 'setup'>(drinksView);
   const segmentOptions: Option<Segment>[] = [
     { value: 'drinks', label: 'Drinks' },

@@ -28,7 +28,7 @@ export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>): ReactN
     <ThemeContext value={THEMES.dark}>
       <StatusBar style="light" />
       <Screen>
-        <StackHeader isTask title={recipe.name}>
+        <StackHeader hasCloseButton title={recipe.name}>
           <Text variant="label" color="textSecondary">
             {photoIndex + 1} of {photos.length}
           </Text>

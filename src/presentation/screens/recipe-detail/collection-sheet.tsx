@@ -22,7 +22,7 @@ export function CollectionSheet({ recipe, onClose }: CollectionSheetProps): Reac
   const collections = useAppState((state) => state.collections);
   const [isCreating, setIsCreating] = useState(false);
 
-  function fileRecipe(collectionId: string, isMember: boolean): void {
+  function saveMembership(collectionId: string, isMember: boolean): void {
     setCollectionMembership(app, { recipeId: recipe.id, collectionId, isMember }).catch(
       showSaveError,
     );
@@ -44,7 +44,7 @@ export function CollectionSheet({ recipe, onClose }: CollectionSheetProps): Reac
                   key={id}
                   label={name}
                   isChecked={isMember}
-                  onPress={() => fileRecipe(id, !isMember)}
+                  onPress={() => saveMembership(id, !isMember)}
                 >
                   <Text>{name}</Text>
                 </CheckboxRow>
@@ -61,7 +61,7 @@ export function CollectionSheet({ recipe, onClose }: CollectionSheetProps): Reac
       </Sheet>
       {isCreating && (
         <CollectionNameDialog
-          onCreated={(collectionId) => fileRecipe(collectionId, true)}
+          onCreated={(collectionId) => saveMembership(collectionId, true)}
           onClose={() => setIsCreating(false)}
         />
       )}

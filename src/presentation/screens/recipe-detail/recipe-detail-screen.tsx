@@ -75,7 +75,7 @@ export function RecipeDetailScreen({ route }: ScreenProps<'RecipeDetail'>): Reac
   if (recipe === undefined) {
     return <MissingRecipe />;
   }
-  // An edit resets the chosen servings, the ticked ingredients and the photo page.
+  // An edit resets the chosen servings, the checked ingredients and the photo page.
   const version = isPersonalRecipe(recipe) ? recipe.updatedAt : '';
   return <RecipeDetail key={recipe.id + version} recipe={recipe} />;
 }

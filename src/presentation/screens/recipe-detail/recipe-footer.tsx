@@ -24,13 +24,12 @@ function exportPdfWithRetry(app: AppContext, recipe: Recipe, servings: number): 
   );
 }
 
-export function RecipeFooter({
-  recipe,
-  servings,
-}: {
+interface RecipeFooterProps {
   recipe: Recipe;
   servings: number;
-}): ReactNode {
+}
+
+export function RecipeFooter({ recipe, servings }: RecipeFooterProps): ReactNode {
   const app = useApp();
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();

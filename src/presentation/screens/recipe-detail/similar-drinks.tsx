@@ -18,9 +18,9 @@ const CARD_WIDTH = 104;
 export function SimilarDrinks({ recipe }: { recipe: Recipe }): ReactNode {
   const navigation = useNavigation();
   const { fontScale } = useWindowDimensions();
-  const currentIndex = useAppState((state) => state.recipeIndex);
-  // The section starts below the fold, so it renders after the first frame of the screen.
-  const recipeIndex = useDeferredValue(currentIndex, null);
+  const latestRecipeIndex = useAppState((state) => state.recipeIndex);
+  // The section starts outside the viewport, so it renders after the first frame of the screen.
+  const recipeIndex = useDeferredValue(latestRecipeIndex, null);
   const similarEntries = recipeIndex
     ? findSimilarRecipes(recipeIndex, recipe, SIMILAR_RECIPE_COUNT)
     : [];

@@ -30,8 +30,13 @@ const VALIDATED_FIELD_NAMES = [
 
 function findFirstErrorAnchor(errors: FieldErrors<RecipeFormValues>): string {
   const fieldName = VALIDATED_FIELD_NAMES.find((name) => errors[name] !== undefined) ?? 'name';
-  const rowIndex = errors.ingredients?.findIndex?.((rowErrors) => rowErrors !== undefined) ?? -1;
-  return fieldName === 'ingredients' && rowIndex >= 0 ? `ingredients.${rowIndex}` : fieldName;
+  if (fieldName === 'ingredients' && Array.isArray(errors.ingredients)) {
+    const rowIndex = errors.ingredients.findIndex((rowErrors) => rowErrors !== undefined);
+    if (rowIndex >= 0) {
+      return `ingredients.${rowIndex}`;
+    }
+  }
+  return fieldName;
 }
 
 interface EditorHeaderProps {
@@ -42,7 +47,7 @@ interface EditorHeaderProps {
   onSaved: (recipeId: string) => void;
 }
 
-/** The two ways out of the editor: Save, and leaving without it. */
+/** Submits the form on Save, and asks for confirmation before closing with unsaved changes. */
 export function EditorHeader({
   baseRecipe,
   autosave,
@@ -59,7 +64,7 @@ export function EditorHeader({
   const hasUnsavedChanges = (isDirty || isResumed) && savedRecipeId === null;
   const leaveConfirmation = useLeaveConfirmation(hasUnsavedChanges);
 
-  // Navigates after the render that lifts the confirmation, which would otherwise intercept it.
+  // onSaved navigates, so it must wait for the render that disables leaveConfirmation.
   const handleSaved = useEffectEvent(onSaved);
   useEffect(() => {
     if (savedRecipeId !== null) {
@@ -67,12 +72,13 @@ export function EditorHeader({
     }
   }, [savedRecipeId]);
 
-  // A change that was typed and then undone leaves a draft behind.
-  useEffect(
-    () =>
-      hasUnsavedChanges ? undefined : navigation.addListener('beforeRemove', autosave.discardDraft),
-    [hasUnsavedChanges, navigation, autosave],
-  );
+  // A change that was typed and then undone has already stored a draft.
+  useEffect(() => {
+    if (hasUnsavedChanges) {
+      return undefined;
+    }
+    return navigation.addListener('beforeRemove', autosave.discardDraft);
+  }, [hasUnsavedChanges, navigation, autosave]);
 
   function saveFields(fields: RecipeFields): Promise<void> {
     autosave.cancelPendingSave();
@@ -90,7 +96,7 @@ export function EditorHeader({
 
   return (
     <>
-      <StackHeader isTask title={baseRecipe === null ? 'New recipe' : 'Edit recipe'}>
+      <StackHeader hasCloseButton title={baseRecipe === null ? 'New recipe' : 'Edit recipe'}>
         <Button
           label="Save"
           size="compact"

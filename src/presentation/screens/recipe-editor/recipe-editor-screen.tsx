@@ -22,7 +22,7 @@ export function RecipeEditorScreen({ route, navigation }: ScreenProps<'RecipeEdi
     }
   }
 
-  // Only one draft is stored, so a postponed one must be settled before another replaces it.
+  // Only one draft is stored, so storedDraft must be resumed or discarded first.
   if (storedDraft !== null && params.shouldResumeDraft !== true) {
     return (
       <Screen>

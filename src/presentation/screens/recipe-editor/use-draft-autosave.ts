@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 
 import type { AppContext } from '@application/app-context';
 import { saveEditorDraft } from '@application/recipes/recipe-workflows';
+import { ignoreError } from '@application/storage/ignore-error';
 import type { EditorDraft } from '@domain/editor/editor-draft';
 import { useApp } from '@presentation/hooks/use-app';
 
@@ -36,7 +37,7 @@ function createDraftAutosave(
   function writeDraft(editorDraft: EditorDraft | null): Promise<void> {
     cancelPendingSave();
     // The values stay in the form, and Save reports the same failure, so it is not shown here.
-    return saveEditorDraft(app, editorDraft).catch(() => undefined);
+    return saveEditorDraft(app, editorDraft).catch(ignoreError);
   }
 
   async function saveDraft(): Promise<void> {

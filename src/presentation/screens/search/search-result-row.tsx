@@ -38,6 +38,7 @@ interface SearchResultRowProps {
 
 export function SearchResultRow({ recipe, match, onOpen }: SearchResultRowProps): ReactNode {
   const catalog = useAppState((state) => state.recipeIndex.catalog);
+  // extraCount is null when the query has no ingredient terms.
   if (match.extraCount === null) {
     const aliasCaption = match.alias && (
       <>

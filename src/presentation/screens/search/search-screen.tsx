@@ -55,7 +55,7 @@ export function SearchScreen({
   }, [params]);
 
   function saveRecentSearch(input: SearchInput): void {
-    // The user did not ask to save anything, so a failure is not worth an interruption.
+    // The user did not ask to save anything, so a failure is not reported.
     recordSearch(app, input).catch(ignoreError);
   }
 

@@ -10,7 +10,7 @@ export const EMPTY_QUERY: SearchQuery = { mode: 'name', text: '', chips: [], fil
 interface SearchQueryState {
   /** What the controls show. */
   query: SearchQuery;
-  /** What the results show. It trails `query` while the user types. */
+  /** What the results show. It is the debounced `query`. */
   appliedQuery: SearchQuery;
   typeText: (text: string) => void;
   /** Applies `changes` without the debounce. */

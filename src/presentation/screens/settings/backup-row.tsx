@@ -22,18 +22,20 @@ export function BackupRow(): ReactNode {
   const [result, setResult] = useState<BackupResult | null>(null);
   const [failure, setFailure] = useState<ErrorText | null>(null);
 
-  function offerBackup(backupResult: BackupResult): void {
+  function showAndShareBackup(backupResult: BackupResult): void {
     setResult(backupResult);
     shareBackup(app.services.shareService, backupResult.file);
+  }
+
+  function showFailure(error: unknown): void {
+    setFailure(error instanceof AbortError ? null : describeBackupError(error));
   }
 
   const [startBackup] = useExclusiveAction(() => {
     setFailure(null);
     return runTask('Backing up', (onProgress, signal) =>
       createBackup(app, onProgress, signal),
-    ).then(offerBackup, (error: unknown) =>
-      setFailure(error instanceof AbortError ? null : describeBackupError(error)),
-    );
+    ).then(showAndShareBackup, showFailure);
   });
 
   const photoCount = collectPhotoFileNames(recipesById.values()).size;

@@ -31,13 +31,12 @@ function listChanges({
   return rows.filter(([, count]) => count > 0);
 }
 
-export function RestoreSummaryDialog({
-  summary,
-  onClose,
-}: {
+interface RestoreSummaryDialogProps {
   summary: RestoreSummary;
   onClose: () => void;
-}): ReactNode {
+}
+
+export function RestoreSummaryDialog({ summary, onClose }: RestoreSummaryDialogProps): ReactNode {
   const changes = listChanges(summary);
   return (
     <Dialog

@@ -8,10 +8,9 @@ export function shareBackup(shareService: ShareService, file: ExportedFile): voi
 }
 
 export function saveBackupToDirectory(shareService: ShareService, file: ExportedFile): void {
-  shareService
-    .saveToDirectory(file)
-    .then(
-      (isSaved) => isSaved && showToast({ title: 'Backup saved', message: file.fileName }),
-      showSaveError,
-    );
+  shareService.saveToDirectory(file).then((isSaved) => {
+    if (isSaved) {
+      showToast({ title: 'Backup saved', message: file.fileName });
+    }
+  }, showSaveError);
 }

@@ -20,7 +20,7 @@ import { useApp, useAppState } from '@presentation/hooks/use-app';
 function ShoppingItemRow({ item }: { item: ShoppingItem }): ReactNode {
   const app = useApp();
 
-  function offerUndo(): void {
+  function showUndoToast(): void {
     showToast({
       title: `Removed ${item.name}`,
       action: { label: 'Undo', onPress: () => addToShoppingList(app, [item]).catch(showSaveError) },
@@ -43,7 +43,7 @@ function ShoppingItemRow({ item }: { item: ShoppingItem }): ReactNode {
         label={`Remove ${item.name}`}
         variant="plain"
         onPress={() =>
-          removeFromShoppingList(app, item.ingredientId).then(offerUndo, showSaveError)
+          removeFromShoppingList(app, item.ingredientId).then(showUndoToast, showSaveError)
         }
       />
     </View>

@@ -29,9 +29,7 @@ function StepMode({ recipe, servings }: { recipe: Recipe; servings: number }): R
   const navigation = useNavigation();
   const amountOptions = useAmountOptions(recipe, servings);
   const stepTimers = useStepTimers(recipe.steps);
-  const leaveConfirmation = useLeaveConfirmation(
-    stepTimers.timers.some(({ timer }) => timer.status === 'running'),
-  );
+  const leaveConfirmation = useLeaveConfirmation(stepTimers.isAnyRunning);
   const [pageIndex, setPageIndex] = useState(0);
   const [isIngredientSheetOpen, setIsIngredientSheetOpen] = useState(false);
   const stepCount = recipe.steps.length;
@@ -42,7 +40,7 @@ function StepMode({ recipe, servings }: { recipe: Recipe; servings: number }): R
   return (
     <Screen>
       <KeepScreenAwake />
-      <StackHeader isTask title={recipe.name}>
+      <StackHeader hasCloseButton title={recipe.name}>
         <IconButton
           icon="list"
           label="All ingredients"

@@ -15,7 +15,7 @@ import { IngredientCard } from './ingredient-card';
 import { TimerCard } from './timer-card';
 import type { StepTimers } from './use-step-timers';
 
-/** The step length from which the largest type would push the timer off a phone's screen. */
+/** The step length from which the largest font would push the timer off a phone's screen. */
 const LONG_STEP_LENGTH = 110;
 
 interface StepPageProps {

@@ -18,6 +18,7 @@ export interface StepTimer {
 
 export interface StepTimers {
   timers: readonly StepTimer[];
+  isAnyRunning: boolean;
   currentTime: number;
   toggleStepTimer: (stepTimer: StepTimer) => void;
   resetStepTimer: (stepTimer: StepTimer) => void;
@@ -74,6 +75,7 @@ export function useStepTimers(steps: readonly string[]): StepTimers {
 
   return {
     timers,
+    isAnyRunning,
     currentTime,
     toggleStepTimer: (stepTimer) => {
       const toggleTime = Date.now();

@@ -60,12 +60,12 @@ async function scrollIntoView(
 
 export function createFocusTracker(): FocusTracker {
   const focusedInput = createStore<{ name: TextFieldName | null }>(() => ({ name: null }));
-  const anchors = new Map<string | null, View | null>();
+  const anchors = new Map<string, View | null>();
   let scrollContainer: ScrollContainer | null = null;
   let activeAnchorName: string | null = null;
 
   function scrollToActiveAnchor(): void {
-    const anchor = anchors.get(activeAnchorName);
+    const anchor = activeAnchorName === null ? null : anchors.get(activeAnchorName);
     if (anchor && scrollContainer) {
       void scrollIntoView(anchor, scrollContainer);
     }

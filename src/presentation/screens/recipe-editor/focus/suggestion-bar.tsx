@@ -73,6 +73,7 @@ function InputSuggestions({ name }: { name: TextFieldName }): ReactNode {
   if (name === 'tagText') {
     return <SuggestionChips suggestions={suggestTags(text, tags)} onPick={addTag} />;
   }
+  // The input of a row has a name such as "ingredients.0.amount".
   const [, rowIndex, rowFieldName] = name.split('.');
   if (rowFieldName === 'name') {
     return (

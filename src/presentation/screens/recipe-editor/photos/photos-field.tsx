@@ -17,6 +17,9 @@ import { useRecipeForm } from '../use-recipe-form';
 import { PhotoStrip } from './photo-strip';
 import type { PhotoImport } from './use-photo-import';
 
+/** Selects the placeholder of a missing photo until the form has a category. */
+const DEFAULT_PLACEHOLDER_CATEGORY = 'cocktail';
+
 interface SourceButtonProps extends TouchableProps {
   icon: IconName;
   label: string;
@@ -68,7 +71,7 @@ export function PhotosField({ photoImport }: { photoImport: PhotoImport }): Reac
       {(photos.length > 0 || isImporting) && (
         <PhotoStrip
           photos={photos}
-          category={category ?? 'cocktail'}
+          category={category ?? DEFAULT_PLACEHOLDER_CATEGORY}
           isImporting={isImporting}
           onChange={onChange}
         />

@@ -23,8 +23,8 @@ export function IngredientRow(props: RowProps): ReactNode {
   const { hasLargeText } = usePageLayout();
   const path = `ingredients.${rowIndex}` as const;
   const label = `Ingredient ${rowIndex + 1}`;
-  const unit = useController({ control, name: `${path}.unit` }).field;
-  const isOptional = useController({ control, name: `${path}.isOptional` }).field;
+  const unitField = useController({ control, name: `${path}.unit` }).field;
+  const optionalField = useController({ control, name: `${path}.isOptional` }).field;
 
   return (
     <RowCard noun="ingredient" {...props}>
@@ -53,8 +53,8 @@ export function IngredientRow(props: RowProps): ReactNode {
         <SelectInput
           label={`${label} unit`}
           options={UNIT_OPTIONS}
-          value={unit.value}
-          onChange={unit.onChange}
+          value={unitField.value}
+          onChange={unitField.onChange}
         />
         <FormInput
           name={`${path}.note`}
@@ -68,8 +68,8 @@ export function IngredientRow(props: RowProps): ReactNode {
       <FormError name={`${path}.amount`} />
       <CheckboxRow
         label={`${label} is optional`}
-        isChecked={isOptional.value}
-        onPress={() => isOptional.onChange(!isOptional.value)}
+        isChecked={optionalField.value}
+        onPress={() => optionalField.onChange(!optionalField.value)}
         style={styles.optional}
       >
         <Text variant="caption" color="textSecondary">

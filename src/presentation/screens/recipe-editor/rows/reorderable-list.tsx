@@ -8,7 +8,7 @@ import { usePagePadding } from '@presentation/components/layout/use-page-padding
 
 import { useFocusTracker } from '../focus/focus-tracker';
 
-/** The drag gesture must lose to the scroll view, except while a row is lifted. */
+/** Scrolling takes priority over the drag gesture, except while a row is being dragged. */
 const ACTIVATION_DISTANCES = { idle: 20, dragging: 1 };
 
 export interface DragState {
@@ -51,9 +51,10 @@ export function ReorderableList({ items, header, footer }: ReorderableListProps)
 
   function handleDragEnd({ from, to }: DragEndParams<ListItem>): void {
     setIsDragging(false);
-    const isMovedAsDropped = from !== to && items[from]?.moveBy?.(to - from) === to - from;
+    const dropOffset = to - from;
+    const actualOffset = dropOffset === 0 ? 0 : items[from]?.moveBy?.(dropOffset);
     // The library resets its drag state and translations only when keys and layouts change.
-    if (!isMovedAsDropped) {
+    if (dropOffset === 0 || actualOffset !== dropOffset) {
       setRemountCount(remountCount + 1);
     }
   }
