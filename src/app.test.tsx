@@ -6,7 +6,8 @@ import { getSlotKey } from '@application/storage/shards';
 import { buildCollection, buildPersonalRecipe, buildPhoto } from '@test/builders';
 import { seedServices } from '@test/create-test-app';
 import { createFakeServices, type FakeServices } from '@test/fakes/fake-services';
-import { listRecipeNames, openTab, pressButton } from '@test/screens/actions';
+import { openTab, pressButton } from '@test/screens/actions';
+import { listRecipeNames } from '@test/screens/queries';
 import { advanceTime, launchApp, renderApp, restartApp } from '@test/screens/render-app';
 
 jest.mock('expo-splash-screen');

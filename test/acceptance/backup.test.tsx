@@ -3,7 +3,8 @@ import JSZip from 'jszip';
 
 import { buildCollection, buildFavorite, buildPersonalRecipe, buildPhoto } from '@test/builders';
 import type { FakeServices } from '@test/fakes/fake-services';
-import { chooseOption, listRecipeNames, openTab, pressButton } from '@test/screens/actions';
+import { chooseOption, openTab, pressButton } from '@test/screens/actions';
+import { listRecipeNames } from '@test/screens/queries';
 import { renderApp } from '@test/screens/render-app';
 
 const collection = buildCollection({ name: 'Summer party' });
@@ -49,7 +50,7 @@ test('check 10: a backup restores recipes, photos, collections and favorites', a
   expect(listPhotoContents(newDevice)).toEqual(listPhotoContents(oldDevice));
 });
 
-test('check 11: a zip that is not a backup is refused and changes nothing', async () => {
+test('check 11: a zip that is not a backup is rejected and changes nothing', async () => {
   const { filePicker, storage } = await renderApp({ recipes, collections: [collection] });
   const storedEntries = storage.getPersistedEntries();
   filePicker.bytes = foreignZipBytes;

@@ -4,11 +4,11 @@ import { loadLibrary } from '@infrastructure/device/load-library';
 import {
   chooseOption,
   fillField,
-  listRecipeNames,
   openTab,
   pressButton,
   pressReturnKey,
 } from '@test/screens/actions';
+import { listRecipeNames } from '@test/screens/queries';
 import { renderApp } from '@test/screens/render-app';
 
 const library = loadLibrary();

@@ -1,13 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  fillField,
-  fillRecipeBasics,
-  listRecipeNames,
-  openBlankEditor,
-  openTab,
-  pressButton,
-} from '@test/screens/actions';
+import { fillField, openTab, pressButton } from '@test/screens/actions';
+import { fillRecipeBasics, openBlankEditor } from '@test/screens/editor-actions';
+import { listRecipeNames } from '@test/screens/queries';
 import { renderApp, restartApp } from '@test/screens/render-app';
 
 test('check 4: a new recipe appears in All and survives a restart', async () => {

@@ -3,12 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { buildBuiltInRecipe, buildIngredientLine, buildPersonalRecipe } from '@test/builders';
 import {
   chooseOption,
-  listRecipeNames,
+  deleteOpenRecipe,
   openPersonalRecipe,
   openTab,
   pressButton,
   toggleCheckbox,
 } from '@test/screens/actions';
+import { listRecipeNames } from '@test/screens/queries';
 import { renderApp } from '@test/screens/render-app';
 
 const recipe = buildPersonalRecipe({
@@ -30,9 +31,7 @@ test('check 7: deleting a starred personal recipe leaves only the built-in favor
   await openTab('Favorites');
 
   await pressButton('Porch Lemonade');
-  await pressButton('More actions');
-  await pressButton('Delete recipe');
-  await pressButton('Delete');
+  await deleteOpenRecipe();
 
   expect(listRecipeNames()).toEqual(['Limeade']);
 });

@@ -1,8 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { advanceTime } from './render-app';
 
 type Role = Parameters<typeof screen.getByRole>[0];
+type TestElement = ReturnType<typeof screen.getByRole>;
 
 async function pressControl(role: Role, name: string | RegExp): Promise<void> {
   const control = await screen.findByRole(role, { name });
@@ -37,11 +39,26 @@ export async function pressReturnKey(label: string | RegExp): Promise<void> {
   await advanceTime();
 }
 
-/** Returns the names of the recipe rows on the current screen, in the order of mounting. */
-export function listRecipeNames(): string[] {
-  return screen
-    .queryAllByRole('checkbox', { name: /^Favorite / })
-    .map((star) => String(star.props.accessibilityLabel).replace('Favorite ', ''));
+/** Fires a scroll event on the scroll view that contains `element`. */
+export async function scrollToOffset(
+  element: TestElement,
+  contentOffset: { x: number; y: number },
+): Promise<void> {
+  await act(async () => fireEvent.scroll(element, { nativeEvent: { contentOffset } }));
+  await advanceTime();
+}
+
+/** Presses Android's back button, or reports the iOS back swipe that the native stack canceled. */
+export async function performSystemBack(): Promise<void> {
+  await act(async () => {
+    if (Platform.OS === 'android') {
+      DeviceEventEmitter.emit('hardwareBackPress');
+    } else {
+      const { props } = screen.UNSAFE_getByProps({ preventNativeDismiss: true });
+      props.onNativeDismissCancelled({ nativeEvent: { dismissCount: 1 } });
+    }
+  });
+  await advanceTime();
 }
 
 export async function openPersonalRecipe(name: string): Promise<void> {
@@ -49,14 +66,8 @@ export async function openPersonalRecipe(name: string): Promise<void> {
   await pressButton(name);
 }
 
-export async function openBlankEditor(): Promise<void> {
-  await openTab('My Recipes');
-  await pressButton(/^(Create|New) recipe$/);
-}
-
-/** Fills the editor's name and category. */
-export async function fillRecipeBasics(name: string): Promise<void> {
-  await fillField('Name', name);
-  await pressButton('Category: Choose');
-  await chooseOption('Lemonades');
+export async function deleteOpenRecipe(): Promise<void> {
+  await pressButton('More actions');
+  await pressButton('Delete recipe');
+  await pressButton('Delete');
 }

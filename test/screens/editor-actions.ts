@@ -1,39 +1,20 @@
-import { act, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { readStoredData } from '@application/storage/read-stored-data';
-import type { PersonalRecipe } from '@domain/recipes/recipe';
-import type { TestData } from '@test/create-test-app';
-import type { FakeServices } from '@test/fakes/fake-services';
+import { chooseOption, fillField, openTab, pressButton } from './actions';
 
-import { openPersonalRecipe, pressButton } from './actions';
-import { advanceTime, renderApp } from './render-app';
-
-/** Launches the app with `recipe` as the only personal recipe, and opens it in the editor. */
-export async function renderEditor(
-  recipe: PersonalRecipe,
-  testData: TestData = {},
-): Promise<FakeServices> {
-  const services = await renderApp({ ...testData, recipes: [recipe] });
-  await openPersonalRecipe(recipe.name);
-  await pressButton('Edit');
-  return services;
+export async function openBlankEditor(): Promise<void> {
+  await openTab('My Recipes');
+  await pressButton(/^(Create|New) recipe$/);
 }
 
-/** Presses Android's back button, or reports the iOS back swipe that the native stack canceled. */
-export async function performSystemBack(): Promise<void> {
-  await act(async () => {
-    if (Platform.OS === 'android') {
-      DeviceEventEmitter.emit('hardwareBackPress');
-    } else {
-      const { props } = screen.UNSAFE_getByProps({ preventNativeDismiss: true });
-      props.onNativeDismissCancelled({ nativeEvent: { dismissCount: 1 } });
-    }
-  });
-  await advanceTime();
+/** Fills the editor's name and category. */
+export async function fillRecipeBasics(name: string): Promise<void> {
+  await fillField('Name', name);
+  await pressButton('Category: Choose');
+  await chooseOption('Lemonades');
 }
 
-export async function readStoredRecipes({ storage }: FakeServices): Promise<PersonalRecipe[]> {
-  const { userData } = await readStoredData(storage);
-  return [...userData.recipesById.values()];
+export async function focusAndFillField(label: string, text: string): Promise<void> {
+  fireEvent(screen.getByLabelText(label), 'focus');
+  await fillField(label, text);
 }

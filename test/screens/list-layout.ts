@@ -1,4 +1,3 @@
-import { screen, within } from '@testing-library/react-native';
 import { View, type MeasureLayoutOnSuccessCallback } from 'react-native';
 
 const VIEWPORT_WIDTH = 390;
@@ -20,17 +19,7 @@ function measureLayout(
   onSuccess(0, 0, VIEWPORT_WIDTH, rowCount * ROW_HEIGHT);
 }
 
-// The test renderer computes no layout, and FlashList mounts every row whose height is 0.
-beforeAll(() => {
+/** Without this, every row measures 0 under the test renderer, and FlashList mounts them all. */
+export function mockListLayout(): void {
   jest.mocked(View.prototype.measureLayout).mockImplementation(measureLayout);
-});
-
-/** Returns the recipe names of the mounted list rows from top to bottom, also after recycling. */
-export function listRowNames(): string[] {
-  return screen
-    .UNSAFE_queryAllByType(View)
-    .filter((view) => view.props.index !== undefined)
-    .sort((a, b) => a.props.index - b.props.index)
-    .flatMap((cell) => within(cell).queryAllByRole('checkbox', { name: /^Favorite / }))
-    .map((star) => String(star.props.accessibilityLabel).replace('Favorite ', ''));
 }

@@ -19,7 +19,7 @@ export function advanceTime(durationMs = SETTLE_DURATION_MS): Promise<void> {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-/** Launches the whole app on whatever `services` holds. */
+/** Launches the whole app on the data that `services` has stored. */
 export async function launchApp(services: FakeServices): Promise<void> {
   render(<App services={services} />);
   await advanceTime();

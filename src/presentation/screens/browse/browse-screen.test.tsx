@@ -2,12 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { buildBuiltInRecipe, buildPersonalRecipe } from '@test/builders';
 import {
+  deleteOpenRecipe,
   fillField,
-  listRecipeNames,
   openPersonalRecipe,
   openTab,
   pressButton,
 } from '@test/screens/actions';
+import { listRecipeNames } from '@test/screens/queries';
 import { renderApp } from '@test/screens/render-app';
 
 const library = {
@@ -24,9 +25,7 @@ test('counts a personal recipe in its category until it is deleted', async () =>
   expect(screen.getByRole('button', { name: 'Lemonades, 3 drinks' })).toBeOnTheScreen();
 
   await openPersonalRecipe('Porch Lemonade');
-  await pressButton('More actions');
-  await pressButton('Delete recipe');
-  await pressButton('Delete');
+  await deleteOpenRecipe();
   await openTab('Browse');
 
   expect(screen.getByRole('button', { name: 'Lemonades, 2 drinks' })).toBeOnTheScreen();

@@ -4,8 +4,11 @@ import { AccessibilityInfo, ScrollView } from 'react-native';
 import { SIZES } from '@presentation/theme/tokens';
 import { buildBuiltInRecipe, buildPersonalRecipe } from '@test/builders';
 import { chooseOption, pressButton } from '@test/screens/actions';
-import { listRowNames, ROW_HEIGHT, VIEWPORT_ROW_COUNT } from '@test/screens/list-layout';
+import { mockListLayout, ROW_HEIGHT, VIEWPORT_ROW_COUNT } from '@test/screens/list-layout';
+import { listRecipeNames } from '@test/screens/queries';
 import { renderApp } from '@test/screens/render-app';
+
+beforeAll(mockListLayout);
 
 describe('a short category', () => {
   beforeEach(async () => {
@@ -31,7 +34,7 @@ describe('a short category', () => {
   });
 
   test('lists its built-in and personal recipes A-Z', () => {
-    expect(listRowNames()).toEqual(['Äpfelpunsch', 'Bellini', 'Čaj', 'Zombie']);
+    expect(listRecipeNames()).toEqual(['Äpfelpunsch', 'Bellini', 'Čaj', 'Zombie']);
   });
 
   test('marks only the personal recipe as "My recipe"', () => {
@@ -42,13 +45,13 @@ describe('a short category', () => {
     await pressButton('Sort by: A–Z');
     await chooseOption('Prep time');
 
-    expect(listRowNames()).toEqual(['Bellini', 'Zombie', 'Čaj', 'Äpfelpunsch']);
+    expect(listRecipeNames()).toEqual(['Bellini', 'Zombie', 'Čaj', 'Äpfelpunsch']);
   });
 
   test('filters by a tag chip', async () => {
     await chooseOption('Hot');
 
-    expect(listRowNames()).toEqual(['Äpfelpunsch', 'Čaj']);
+    expect(listRecipeNames()).toEqual(['Äpfelpunsch', 'Čaj']);
   });
 
   test('announces the result count of a tag chip', async () => {
@@ -75,8 +78,8 @@ describe('a category of 300 drinks', () => {
     scrollTo.mockClear();
   });
 
-  test('mounts between one and three screens of rows', () => {
-    const rowCount = listRowNames().length;
+  test('mounts between one and three viewports of rows', () => {
+    const rowCount = listRecipeNames().length;
 
     expect(rowCount).toBeGreaterThanOrEqual(VIEWPORT_ROW_COUNT);
     expect(rowCount).toBeLessThanOrEqual(3 * VIEWPORT_ROW_COUNT);
@@ -91,7 +94,7 @@ describe('a category of 300 drinks', () => {
     );
   });
 
-  test('does not scroll on the way back from a recipe', async () => {
+  test('keeps its scroll offset after returning from a recipe', async () => {
     await pressButton('Apple 1');
     await pressButton('Back');
 

@@ -7,7 +7,8 @@ import * as recipeRowModule from '@presentation/components/recipes/recipe-row';
 import { buildBuiltInRecipe, buildFavorite, buildPersonalRecipe } from '@test/builders';
 import type { FakeServices } from '@test/fakes/fake-services';
 import { openTab, pressButton, toggleCheckbox } from '@test/screens/actions';
-import { listRowNames } from '@test/screens/list-layout';
+import { mockListLayout } from '@test/screens/list-layout';
+import { listRecipeNames } from '@test/screens/queries';
 import { advanceTime, renderApp } from '@test/screens/render-app';
 
 jest.mock('expo-haptics', () => ({
@@ -29,7 +30,7 @@ const testData = {
 };
 const NAMES_NEWEST_FIRST = ['Shikanji', 'Porch Lemonade', 'Limeade'];
 
-async function openFavorites(): Promise<FakeServices> {
+async function renderFavorites(): Promise<FakeServices> {
   const services = await renderApp(testData);
   await openTab('Favorites');
   return services;
@@ -45,6 +46,8 @@ function swipeRow(name: string): Promise<void> {
   return fireRowEvent(name, 'swipeableWillOpen');
 }
 
+beforeAll(mockListLayout);
+
 describe('the Favorites tab', () => {
   test('explains how to add the first favorite', async () => {
     await renderApp();
@@ -55,21 +58,21 @@ describe('the Favorites tab', () => {
   });
 
   test('lists built-in and personal favorites together, newest first', async () => {
-    await openFavorites();
+    await renderFavorites();
 
-    expect(listRowNames()).toEqual(NAMES_NEWEST_FIRST);
+    expect(listRecipeNames()).toEqual(NAMES_NEWEST_FIRST);
   });
 
   test('removes a swiped row', async () => {
-    await openFavorites();
+    await renderFavorites();
 
     await swipeRow('Porch Lemonade');
 
-    expect(listRowNames()).toEqual(['Shikanji', 'Limeade']);
+    expect(listRecipeNames()).toEqual(['Shikanji', 'Limeade']);
   });
 
   test('removes a row through its screen reader action', async () => {
-    await openFavorites();
+    await renderFavorites();
     const [action] = screen.getByRole('button', { name: 'Shikanji' }).props.accessibilityActions;
 
     await fireRowEvent('Shikanji', 'accessibilityAction', {
@@ -77,11 +80,11 @@ describe('the Favorites tab', () => {
     });
 
     expect(action.label).toBe('Remove from Favorites');
-    expect(listRowNames()).toEqual(['Porch Lemonade', 'Limeade']);
+    expect(listRecipeNames()).toEqual(['Porch Lemonade', 'Limeade']);
   });
 
   test('announces a removal', async () => {
-    await openFavorites();
+    await renderFavorites();
 
     await toggleCheckbox('Favorite Limeade');
 
@@ -89,21 +92,21 @@ describe('the Favorites tab', () => {
   });
 
   test('restores a removed row at its position with Undo', async () => {
-    await openFavorites();
+    await renderFavorites();
     await swipeRow('Porch Lemonade');
 
     await pressButton('Undo');
 
-    expect(listRowNames()).toEqual(NAMES_NEWEST_FIRST);
+    expect(listRecipeNames()).toEqual(NAMES_NEWEST_FIRST);
   });
 
   test('restores a swiped row with a toast when the save fails', async () => {
-    const { storage } = await openFavorites();
+    const { storage } = await renderFavorites();
     storage.remainingWriteCount = 0;
 
     await swipeRow('Porch Lemonade');
 
-    expect(listRowNames()).toEqual(NAMES_NEWEST_FIRST);
+    expect(listRecipeNames()).toEqual(NAMES_NEWEST_FIRST);
     expect(screen.getByText('Couldn’t save')).toBeOnTheScreen();
   });
 });
@@ -115,14 +118,14 @@ describe('the star', () => {
     jest.spyOn(favoriteButtonModule, 'FavoriteButton'),
   ];
 
-  async function openCategory(): Promise<FakeServices> {
+  async function renderCategory(): Promise<FakeServices> {
     const services = await renderApp(testData);
     await pressButton('Lemonades');
     return services;
   }
 
   test('is checked before the save finishes', async () => {
-    const { storage } = await openCategory();
+    const { storage } = await renderCategory();
     void storage.killAfterWrites(0);
 
     await toggleCheckbox(starLabel);
@@ -130,8 +133,8 @@ describe('the star', () => {
     expect(screen.getByRole('checkbox', { name: starLabel })).toBeChecked();
   });
 
-  test('gives one light haptic tap', async () => {
-    await openCategory();
+  test('triggers one light haptic impact', async () => {
+    await renderCategory();
     jest.mocked(impactAsync).mockClear();
 
     await toggleCheckbox(starLabel);
@@ -140,7 +143,7 @@ describe('the star', () => {
   });
 
   test('reverts with a toast when the save fails', async () => {
-    const { storage } = await openCategory();
+    const { storage } = await renderCategory();
     storage.remainingWriteCount = 0;
 
     await toggleCheckbox(starLabel);
@@ -149,8 +152,8 @@ describe('the star', () => {
     expect(screen.getByText(/short of space/)).toBeOnTheScreen();
   });
 
-  test('agrees between Recipe Detail, the category and Favorites', async () => {
-    await openCategory();
+  test('has the same state in Recipe Detail, the category and Favorites', async () => {
+    await renderCategory();
     await pressButton('Citronnade');
 
     await toggleCheckbox(starLabel);
@@ -159,7 +162,7 @@ describe('the star', () => {
     expect(screen.getByRole('checkbox', { name: starLabel })).toBeChecked();
     await pressButton('Back');
     await openTab('Favorites');
-    expect(listRowNames()).toEqual(['Citronnade', ...NAMES_NEWEST_FIRST]);
+    expect(listRecipeNames()).toEqual(['Citronnade', ...NAMES_NEWEST_FIRST]);
   });
 
   test.each(['My Recipes', 'Favorites'])(

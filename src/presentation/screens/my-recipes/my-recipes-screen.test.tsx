@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildCollection, buildPersonalRecipe } from '@test/builders';
+import type { TestData } from '@test/create-test-app';
 import type { FakeServices } from '@test/fakes/fake-services';
 import {
   chooseOption,
@@ -11,9 +12,9 @@ import {
   pressReturnKey,
   toggleCheckbox,
 } from '@test/screens/actions';
-import { renderEditor } from '@test/screens/editor-actions';
-import { listRowNames } from '@test/screens/list-layout';
+import { listRecipeNames } from '@test/screens/queries';
 import { renderApp } from '@test/screens/render-app';
+import { renderEditor } from '@test/screens/render-screens';
 
 const brunch = buildCollection({ name: 'Brunch' });
 const winter = buildCollection({ name: 'Winter' });
@@ -21,9 +22,14 @@ const bellini = buildPersonalRecipe({ name: 'Bellini', collectionIds: [brunch.id
 const toddy = buildPersonalRecipe({ name: 'Toddy', updatedAt: '2026-06-02T12:00:00.000Z' });
 const testData = { recipes: [bellini, toddy], collections: [brunch, winter] };
 
-async function renderCollections(): Promise<FakeServices> {
-  const services = await renderApp(testData);
+async function renderMyRecipes(storedData: TestData = {}): Promise<FakeServices> {
+  const services = await renderApp(storedData);
   await openTab('My Recipes');
+  return services;
+}
+
+async function renderCollections(): Promise<FakeServices> {
+  const services = await renderMyRecipes(testData);
   await chooseOption('Collections');
   return services;
 }
@@ -35,21 +41,29 @@ async function createCollection(name: string): Promise<void> {
 }
 
 describe('All', () => {
-  test('sorts by the last update, or A-Z', async () => {
-    await renderApp(testData);
-    await openTab('My Recipes');
-    expect(listRowNames()).toEqual(['Toddy', 'Bellini']);
+  test('sorts by the last update by default', async () => {
+    await renderMyRecipes(testData);
+
+    expect(listRecipeNames()).toEqual(['Toddy', 'Bellini']);
+  });
+
+  test('can be sorted A-Z', async () => {
+    await renderMyRecipes(testData);
 
     await pressButton('Sort by: Last updated');
     await chooseOption('A–Z');
 
-    expect(listRowNames()).toEqual(['Bellini', 'Toddy']);
+    expect(listRecipeNames()).toEqual(['Bellini', 'Toddy']);
+  });
+
+  test('starts empty', async () => {
+    await renderMyRecipes();
+
+    expect(screen.getByText('No recipes yet')).toBeOnTheScreen();
   });
 
   test('loads six samples and their collection from the empty state', async () => {
-    await renderApp();
-    await openTab('My Recipes');
-    expect(screen.getByText('No recipes yet')).toBeOnTheScreen();
+    await renderMyRecipes();
 
     await pressButton('Load sample data');
 
@@ -61,8 +75,7 @@ describe('All', () => {
 
 describe('a collection', () => {
   test('is created from the empty state', async () => {
-    await renderApp();
-    await openTab('My Recipes');
+    await renderMyRecipes();
     await chooseOption('Collections');
 
     await createCollection(' Picnic ');
@@ -70,7 +83,7 @@ describe('a collection', () => {
     expect(screen.getByLabelText('Picnic, 0 recipes')).toBeOnTheScreen();
   });
 
-  test('cannot take the name of another', async () => {
+  test('cannot have a duplicate name', async () => {
     await renderCollections();
 
     await createCollection('brunch');
@@ -109,12 +122,12 @@ describe('a collection', () => {
 
     expect(screen.queryByLabelText(/^Brunch/)).not.toBeOnTheScreen();
     await chooseOption('All');
-    expect(listRowNames()).toEqual(['Toddy', 'Bellini']);
+    expect(listRecipeNames()).toEqual(['Toddy', 'Bellini']);
   });
 });
 
-describe('a recipe is filed', () => {
-  test('from the collection', async () => {
+describe('adding a recipe to a collection', () => {
+  test('works from the recipe picker, which also removes one', async () => {
     await renderCollections();
     await pressButton('Brunch, 1 recipe');
 
@@ -123,10 +136,10 @@ describe('a recipe is filed', () => {
     await toggleCheckbox('Bellini');
     await pressButton('Done');
 
-    expect(listRowNames()).toEqual(['Toddy']);
+    expect(listRecipeNames()).toEqual(['Toddy']);
   });
 
-  test('from Recipe Detail, into an existing and a new collection', async () => {
+  test('works from Recipe Detail, for an existing and a new collection', async () => {
     await renderApp(testData);
     await openPersonalRecipe('Toddy');
 
@@ -138,7 +151,7 @@ describe('a recipe is filed', () => {
     expect(screen.getByText('In Bedtime, Winter')).toBeOnTheScreen();
   });
 
-  test('from the editor, into a new collection', async () => {
+  test('works from the editor, for a new collection', async () => {
     await renderEditor(bellini, { collections: [brunch] });
 
     await createCollection('Picnic');
@@ -147,7 +160,7 @@ describe('a recipe is filed', () => {
     expect(screen.getByText('In Brunch, Picnic')).toBeOnTheScreen();
   });
 
-  test('into the empty collection that it is created from', async () => {
+  test('is preselected in an editor that is opened from the collection', async () => {
     await renderCollections();
     await pressButton('Winter, 0 recipes');
 

@@ -8,13 +8,8 @@ import {
 } from '@test/builders';
 import type { TestData } from '@test/create-test-app';
 import type { FakeServices } from '@test/fakes/fake-services';
-import {
-  chooseOption,
-  fillField,
-  listRecipeNames,
-  pressButton,
-  toggleCheckbox,
-} from '@test/screens/actions';
+import { chooseOption, fillField, pressButton, toggleCheckbox } from '@test/screens/actions';
+import { listRecipeNames } from '@test/screens/queries';
 import { renderApp, restartApp } from '@test/screens/render-app';
 import { buildDrink, SEARCH_CATALOG } from '@test/search-fixtures';
 
@@ -39,7 +34,7 @@ async function renderPantry(testData: TestData = {}): Promise<FakeServices> {
 }
 
 describe('the pantry', () => {
-  test('gives results after two taps on the first visit', async () => {
+  test('lists drinks after two taps on the first visit', async () => {
     await renderPantry();
 
     await toggleCheckbox('Lime');
@@ -106,7 +101,7 @@ describe('the drinks', () => {
     expect(listRecipeNames()).toEqual([expectedName]);
   });
 
-  test('lead to the pantry when there are none', async () => {
+  test('have an empty state that opens the pantry', async () => {
     await renderPantry({ pantry: ['mint'] });
     expect(screen.getByText('Nothing to make yet')).toBeOnTheScreen();
 
@@ -116,13 +111,20 @@ describe('the drinks', () => {
   });
 });
 
-test('"Buy next" adds the ingredient that makes the most drinks to the shopping list', async () => {
-  await renderPantry({ pantry: ['bourbon'] });
-  expect(screen.getByText('Buy sweet vermouth next')).toBeOnTheScreen();
-  expect(screen.getByText('Makes 2 more drinks')).toBeOnTheScreen();
+describe('"Buy next"', () => {
+  test('names the ingredient that makes the most drinks', async () => {
+    await renderPantry({ pantry: ['bourbon'] });
 
-  await pressButton('Add to list');
-  await pressButton('On list');
+    expect(screen.getByText('Buy sweet vermouth next')).toBeOnTheScreen();
+    expect(screen.getByText('Makes 2 more drinks')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByRole('checkbox', { name: 'Sweet vermouth' })).not.toBeChecked();
+  test('adds its ingredient to the shopping list', async () => {
+    await renderPantry({ pantry: ['bourbon'] });
+
+    await pressButton('Add to list');
+    await pressButton('On list');
+
+    expect(screen.getByRole('checkbox', { name: 'Sweet vermouth' })).not.toBeChecked();
+  });
 });

@@ -2,13 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { buildIngredient, buildPersonalRecipe } from '@test/builders';
 import { buildLine } from '@test/library-fixtures';
-import {
-  listRecipeNames,
-  openPersonalRecipe,
-  pressButton,
-  toggleCheckbox,
-} from '@test/screens/actions';
-import { renderApp } from '@test/screens/render-app';
+import { pressButton, toggleCheckbox } from '@test/screens/actions';
+import { listRecipeNames } from '@test/screens/queries';
+import { renderRecipeDetail } from '@test/screens/render-screens';
 import { buildDrink } from '@test/search-fixtures';
 
 const library = {
@@ -23,21 +19,20 @@ const library = {
   ],
 };
 
-async function openRecipe(servings = 1): Promise<void> {
+async function renderIngredientSection(servings = 1): Promise<void> {
   const recipe = buildPersonalRecipe({
     name: 'Porch Lemonade',
     servings,
     ingredients: [buildLine('Honey syrup', 15), buildLine('House mix', 60)],
   });
-  await renderApp({ library, recipes: [recipe] });
-  await openPersonalRecipe(recipe.name);
+  await renderRecipeDetail(recipe, { library });
 }
 
 test.each([
   ['Fewer servings', 2, '1 serving'],
   ['More servings', 19, '20 servings'],
 ])('"%s" from %d stops at %s', async (buttonName, servings, expectedLabel) => {
-  await openRecipe(servings);
+  await renderIngredientSection(servings);
 
   await pressButton(buttonName);
   await pressButton(buttonName);
@@ -46,7 +41,7 @@ test.each([
 });
 
 test('keeps only the checked ingredient checked when the servings change', async () => {
-  await openRecipe();
+  await renderIngredientSection();
 
   await toggleCheckbox('Honey syrup, 15 ml');
   await pressButton('More servings');
@@ -56,9 +51,34 @@ test('keeps only the checked ingredient checked when the servings change', async
   );
 });
 
+describe('the servings grid', () => {
+  beforeEach(async () => {
+    await renderIngredientSection(2);
+    await pressButton('2 servings');
+  });
+
+  test('offers 1 to 20 servings', () => {
+    const cells = screen.getAllByRole('button', { name: /^\d+$/ });
+
+    expect(cells).toHaveLength(20);
+    expect(cells.at(0)).toHaveTextContent('1');
+    expect(cells.at(-1)).toHaveTextContent('20');
+  });
+
+  test('selects only the current servings', () => {
+    expect(screen.getByRole('button', { selected: true })).toHaveTextContent('2');
+  });
+
+  test('scales the amounts to the pressed servings', async () => {
+    await pressButton('12');
+
+    expect(screen.getByRole('checkbox', { name: 'Honey syrup, 90 ml' })).toBeOnTheScreen();
+  });
+});
+
 describe('the ingredient sheet', () => {
   test('is offered only for a known ingredient', async () => {
-    await openRecipe();
+    await renderIngredientSection();
 
     expect(screen.getByRole('button', { name: /^About / })).toHaveAccessibleName(
       'About Honey syrup',
@@ -66,7 +86,7 @@ describe('the ingredient sheet', () => {
   });
 
   test('shows the description, preparation and substitutes', async () => {
-    await openRecipe();
+    await renderIngredientSection();
 
     await pressButton('About Honey syrup');
 
@@ -76,7 +96,7 @@ describe('the ingredient sheet', () => {
   });
 
   test('searches for the drinks that use the ingredient', async () => {
-    await openRecipe();
+    await renderIngredientSection();
     await pressButton('About Honey syrup');
 
     await pressButton('Find drinks with honey syrup');

@@ -8,8 +8,9 @@ import { CATEGORY_IMAGES } from '@presentation/images/recipe-images';
 import { buildBuiltInRecipe, buildPersonalRecipe, buildPhoto } from '@test/builders';
 import type { FakeServices } from '@test/fakes/fake-services';
 import { buildLine, TEST_CATALOG } from '@test/library-fixtures';
-import { openPersonalRecipe, pressButton } from '@test/screens/actions';
+import { pressButton } from '@test/screens/actions';
 import { renderApp } from '@test/screens/render-app';
+import { renderRecipeDetail } from '@test/screens/render-screens';
 
 jest.mock('expo-keep-awake');
 
@@ -47,9 +48,7 @@ async function renderRumCoffee(): Promise<FakeServices> {
 }
 
 async function renderPersonalRecipe(fields: Partial<PersonalRecipe>): Promise<void> {
-  const recipe = buildPersonalRecipe(fields);
-  await renderApp({ library, recipes: [recipe] });
-  await openPersonalRecipe(recipe.name);
+  await renderRecipeDetail(buildPersonalRecipe(fields), { library });
 }
 
 function listAbsentTexts(texts: string[]): string[] {
@@ -147,7 +146,7 @@ describe('similar drinks', () => {
     expect(screen.queryByRole('button', { name: 'Limeade' })).toBeNull();
   });
 
-  test('open above the current recipe', async () => {
+  test('are pushed onto the navigation stack', async () => {
     await renderRumCoffee();
 
     await pressButton('Café au Lait');

@@ -6,16 +6,11 @@ import {
   buildIngredientLines,
   buildPersonalRecipe,
 } from '@test/builders';
-import {
-  chooseOption,
-  fillField,
-  fillRecipeBasics,
-  openBlankEditor,
-  pressButton,
-  toggleCheckbox,
-} from '@test/screens/actions';
-import { readStoredRecipes, renderEditor } from '@test/screens/editor-actions';
+import { chooseOption, fillField, pressButton, toggleCheckbox } from '@test/screens/actions';
+import { fillRecipeBasics, openBlankEditor } from '@test/screens/editor-actions';
+import { readStoredRecipes } from '@test/screens/queries';
 import { advanceTime, renderApp } from '@test/screens/render-app';
+import { renderEditor } from '@test/screens/render-screens';
 
 const AMOUNT_ERROR = 'Enter an amount such as 30, 1.5 or 1½.';
 const ROW_NAME_ERROR = 'Name this ingredient, or remove the row.';
@@ -74,20 +69,27 @@ describe('Save', () => {
     ]);
   });
 
-  test('returns to Recipe Detail, which shows the edit without its blank rows', async () => {
+  test('returns to Recipe Detail, which shows the edit', async () => {
     await renderEditor(recipe);
     await fillField('Ingredient 1 amount', '45');
+
+    await pressButton('Save');
+
+    expect(screen.getByText('45 ml')).toBeOnTheScreen();
+  });
+
+  test('omits blank rows', async () => {
+    await renderEditor(recipe);
     await pressButton('Add ingredient');
     await pressButton('Add step');
 
     await pressButton('Save');
 
-    expect(screen.getByText('45 ml')).toBeOnTheScreen();
     expect(screen.getByText('Ingredients · 2')).toBeOnTheScreen();
     expect(screen.getByText('Steps · 1')).toBeOnTheScreen();
   });
 
-  test('makes one recipe for a double tap', async () => {
+  test('creates one recipe for a double tap', async () => {
     const services = await renderApp();
     await openBlankEditor();
     await fillRequiredFields();
@@ -144,7 +146,7 @@ describe('errors', () => {
     expect(listAlerts()).toEqual([]);
   });
 
-  test('of an amount follow each correction', async () => {
+  test('of an amount update on each change', async () => {
     await renderEditor(recipe);
     await fillField('Ingredient 2 amount', 'abc');
     await pressButton('Save');

@@ -11,7 +11,8 @@ import {
   pressButton,
   pressReturnKey,
 } from '@test/screens/actions';
-import { listRowNames } from '@test/screens/list-layout';
+import { mockListLayout } from '@test/screens/list-layout';
+import { listRecipeNames } from '@test/screens/queries';
 import { advanceTime, renderApp, restartApp } from '@test/screens/render-app';
 import { buildDrink, SEARCH_CATALOG } from '@test/search-fixtures';
 
@@ -31,15 +32,17 @@ const testData = {
   recipes: [buildPersonalRecipe({ name: 'Garden Tea', ingredients: buildIngredientLines('Mint') })],
 };
 
-async function openSearch(mode: 'Name' | 'Ingredient'): Promise<FakeServices> {
+async function renderSearch(mode: 'Name' | 'Ingredient'): Promise<FakeServices> {
   const services = await renderApp(testData);
   await openTab('Search');
   await chooseOption(mode);
   return services;
 }
 
+beforeAll(mockListLayout);
+
 describe('a name search', () => {
-  beforeEach(() => openSearch('Name'));
+  beforeEach(() => renderSearch('Name'));
 
   test('updates 150 ms after the last keystroke', async () => {
     fireEvent.changeText(screen.getByLabelText(NAME_FIELD), 'm');
@@ -69,7 +72,7 @@ describe('a name search', () => {
 
     await pressButton('Did you mean Margarita?');
 
-    expect(listRowNames()).toEqual(['Margarita']);
+    expect(listRecipeNames()).toEqual(['Margarita']);
   });
 
   test('updates its results after a save', async () => {
@@ -81,18 +84,18 @@ describe('a name search', () => {
     await pressButton('Save');
 
     await pressButton('Back');
-    expect(listRowNames()).toEqual(['Garden Cooler']);
+    expect(listRecipeNames()).toEqual(['Garden Cooler']);
   });
 
   test('starts from a suggestion', async () => {
     await pressButton('Margarita');
 
-    expect(listRowNames()).toEqual(['Margarita']);
+    expect(listRecipeNames()).toEqual(['Margarita']);
   });
 });
 
 describe('an ingredient search', () => {
-  beforeEach(() => openSearch('Ingredient'));
+  beforeEach(() => renderSearch('Ingredient'));
 
   test('turns the text before a comma into a chip', async () => {
     await fillField(INGREDIENT_FIELD, 'mint, li');
@@ -110,10 +113,10 @@ describe('an ingredient search', () => {
     expect(screen.getByLabelText(INGREDIENT_FIELD)).toHaveDisplayValue('');
   });
 
-  test('ranks the recipes that match the chip and the text by fewest extras', async () => {
+  test('ranks the recipes that match the chip and the text by fewest extra ingredients', async () => {
     await fillField(INGREDIENT_FIELD, 'mint, li');
 
-    expect(listRowNames()).toEqual(['Virgin Mojito', 'Mojito']);
+    expect(listRecipeNames()).toEqual(['Virgin Mojito', 'Mojito']);
   });
 
   test('stops requiring a removed chip', async () => {
@@ -121,7 +124,7 @@ describe('an ingredient search', () => {
 
     await pressButton('Remove rum');
 
-    expect(listRowNames()).toEqual(['Garden Tea', 'Virgin Mojito', 'Mojito']);
+    expect(listRecipeNames()).toEqual(['Garden Tea', 'Virgin Mojito', 'Mojito']);
   });
 
   test('splits a comma-separated list that was typed in Name mode', async () => {
@@ -130,23 +133,26 @@ describe('an ingredient search', () => {
 
     await chooseOption('Ingredient');
 
-    expect(listRowNames()).toEqual(['Virgin Mojito', 'Mojito']);
+    expect(listRecipeNames()).toEqual(['Virgin Mojito', 'Mojito']);
   });
 });
 
 describe('a filter', () => {
-  beforeEach(() => openSearch('Name'));
+  beforeEach(() => renderSearch('Name'));
 
   test.each([
     ['Cocktails', /^Category:/, ['Margarita', 'Mojito']],
     ['Non-alcoholic', /^Alcohol:/, ['Garden Tea', 'Virgin Mojito']],
     ['Mine', /^Source:/, ['Garden Tea']],
-  ])('set to %s lists every passing recipe for an empty query', async (option, chip, expected) => {
-    await pressButton(chip);
-    await chooseOption(option);
+  ])(
+    'set to %s lists every matching recipe for an empty query',
+    async (option, chipLabel, expectedNames) => {
+      await pressButton(chipLabel);
+      await chooseOption(option);
 
-    expect(listRowNames()).toEqual(expected);
-  });
+      expect(listRecipeNames()).toEqual(expectedNames);
+    },
+  );
 
   test('that hides every match can be cleared from the empty state', async () => {
     await pressButton(/^Source:/);
@@ -155,11 +161,11 @@ describe('a filter', () => {
 
     await pressButton('Clear filters');
 
-    expect(listRowNames()).toEqual(['Mojito', 'Virgin Mojito']);
+    expect(listRecipeNames()).toEqual(['Mojito', 'Virgin Mojito']);
   });
 });
 
-test('a list limited to 200 results gives the total count', async () => {
+test('a list limited to 200 results shows the total count', async () => {
   const recipes = Array.from({ length: 431 }, () => buildBuiltInRecipe({ name: 'Punch' }));
   await renderApp({ library: { recipes } });
   await openTab('Search');
@@ -171,7 +177,7 @@ test('a list limited to 200 results gives the total count', async () => {
 
 describe('recent searches', () => {
   test('record the search whose result was opened, and no earlier keystroke', async () => {
-    await openSearch('Name');
+    await renderSearch('Name');
     await fillField(NAME_FIELD, 'mo');
     await fillField(NAME_FIELD, 'moj');
 
@@ -183,7 +189,7 @@ describe('recent searches', () => {
   });
 
   test('restore the mode and chips of a submitted search after a restart', async () => {
-    const services = await openSearch('Ingredient');
+    const services = await renderSearch('Ingredient');
     await fillField(INGREDIENT_FIELD, 'mint, rum');
     await pressReturnKey(INGREDIENT_FIELD);
     await restartApp(services);
@@ -196,7 +202,7 @@ describe('recent searches', () => {
   });
 
   test('can be cleared', async () => {
-    await openSearch('Name');
+    await renderSearch('Name');
     await fillField(NAME_FIELD, 'mojito');
     await pressReturnKey(NAME_FIELD);
     await pressButton('Clear text');

@@ -5,9 +5,10 @@ import { buildFavorite, buildPersonalRecipe, buildPhoto } from '@test/builders';
 import { createTestApp } from '@test/create-test-app';
 import { createArchive } from '@test/durability/backup-helpers';
 import type { FakeServices } from '@test/fakes/fake-services';
-import { fillField, listRecipeNames, openTab, pressButton } from '@test/screens/actions';
+import { fillField, openTab, pressButton } from '@test/screens/actions';
+import { listRecipeNames } from '@test/screens/queries';
 import { advanceTime } from '@test/screens/render-app';
-import { renderSettings } from '@test/screens/render-settings';
+import { renderSettings } from '@test/screens/render-screens';
 
 const READY_TITLE = 'Your backup is ready';
 const INVALID_BACKUP_TITLE = "This isn't a valid backup";
@@ -66,7 +67,7 @@ describe('Back up', () => {
       expect(screen.getByText('Backup saved')).toBeOnTheScreen();
     });
   } else {
-    test('leaves saving to a directory to the share sheet', async () => {
+    test('omits "Save to a folder", which the share sheet provides', async () => {
       await renderSettings(backupData);
 
       await completeBackup();
@@ -186,7 +187,7 @@ describe('Restore', () => {
     expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
   });
 
-  test('refuses a file that is not a zip with the cause', async () => {
+  test('rejects a file that is not a zip and names the cause', async () => {
     await pickFile(new TextEncoder().encode('Not an archive'));
 
     expect(await screen.findByText(INVALID_BACKUP_TITLE)).toBeOnTheScreen();

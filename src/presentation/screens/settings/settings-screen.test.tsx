@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { Platform, useColorScheme } from 'react-native';
+import { useColorScheme } from 'react-native';
 
+import { DEFAULT_SETTINGS } from '@domain/settings/settings';
 import { THEMES } from '@presentation/theme/theme';
 import { buildPersonalRecipe } from '@test/builders';
 import { buildLine } from '@test/library-fixtures';
 import { chooseOption, openPersonalRecipe, pressButton } from '@test/screens/actions';
-import { restartApp } from '@test/screens/render-app';
-import { renderSettings } from '@test/screens/render-settings';
+import { renderApp, restartApp } from '@test/screens/render-app';
+import { renderSettings } from '@test/screens/render-screens';
 
 test('the US units setting converts amounts after a restart', async () => {
   const recipe = buildPersonalRecipe({ ingredients: [buildLine('Lemon juice', 30)] });
@@ -47,31 +48,44 @@ test.each([
   },
 );
 
-test('sample data cannot be loaded again until it is removed', async () => {
-  await renderSettings();
+describe('the native color scheme', () => {
+  test('is set to the stored appearance at launch', async () => {
+    const services = await renderApp({ settings: { ...DEFAULT_SETTINGS, colorScheme: 'dark' } });
 
-  await pressButton('Load sample data');
-  expect(screen.getByRole('button', { name: 'Load sample data' })).toBeDisabled();
-  await pressButton('Remove sample data');
+    expect(services.nativeColorScheme).toBe('dark');
+  });
 
-  expect(screen.getByRole('button', { name: 'Load sample data' })).toBeEnabled();
+  test.each([
+    ['system', 'dark', 'Dark'],
+    ['dark', 'light', 'Light'],
+    ['dark', 'system', 'System'],
+  ] as const)(
+    'changes from %s to %s with the appearance',
+    async (colorScheme, expectedScheme, option) => {
+      const services = await renderSettings({ settings: { ...DEFAULT_SETTINGS, colorScheme } });
+
+      await chooseOption(option);
+
+      expect(services.nativeColorScheme).toBe(expectedScheme);
+    },
+  );
 });
 
-describe('About', () => {
-  beforeEach(async () => {
+describe('sample data', () => {
+  test('cannot be loaded twice', async () => {
     await renderSettings();
-    await pressButton('About Brimful');
+
+    await pressButton('Load sample data');
+
+    expect(screen.getByRole('button', { name: 'Load sample data' })).toBeDisabled();
   });
 
-  test('shows the version and the privacy statement', () => {
-    expect(screen.getByText('Version 1.0.0')).toBeOnTheScreen();
-    expect(screen.getByText('All your data stays on this device')).toBeOnTheScreen();
-  });
+  test('can be loaded again after it is removed', async () => {
+    await renderSettings();
+    await pressButton('Load sample data');
 
-  test('says whether the backup of the platform includes the data', () => {
-    const expectedText =
-      Platform.OS === 'ios' ? /iCloud .* includes Brimful/ : /backup does not include Brimful/;
+    await pressButton('Remove sample data');
 
-    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Load sample data' })).toBeEnabled();
   });
 });

@@ -4,14 +4,9 @@ import { createRecipeShoppingItems } from '@domain/shopping/create-shopping-item
 import { buildPersonalRecipe } from '@test/builders';
 import type { FakeServices } from '@test/fakes/fake-services';
 import { buildLine, ICE_LINE, TEST_CATALOG } from '@test/library-fixtures';
-import {
-  fillField,
-  openPersonalRecipe,
-  pressButton,
-  pressReturnKey,
-  toggleCheckbox,
-} from '@test/screens/actions';
+import { fillField, pressButton, pressReturnKey, toggleCheckbox } from '@test/screens/actions';
 import { renderApp, restartApp } from '@test/screens/render-app';
+import { renderRecipeDetail } from '@test/screens/render-screens';
 
 import { ShoppingListScreen } from './shopping-list-screen';
 
@@ -59,8 +54,7 @@ async function addOpenRecipeToList(): Promise<void> {
 
 describe('adding a recipe', () => {
   test('scales its amounts and counts to the chosen servings', async () => {
-    await renderApp({ library, recipes: [gimlet] });
-    await openPersonalRecipe('Gimlet');
+    await renderRecipeDetail(gimlet, { library });
     await pressButton('More servings');
 
     await addOpenRecipeToList();
@@ -69,9 +63,8 @@ describe('adding a recipe', () => {
     expect(listItemLabels()).toEqual(['Lime, 2', 'Sugar, 4 tsp', 'Gin, 120 ml']);
   });
 
-  test('starts with pantry items unticked, and adds what is ticked', async () => {
-    await renderApp({ library, recipes: [gimlet], pantry: ['gin', 'sugar'] });
-    await openPersonalRecipe('Gimlet');
+  test('starts with pantry items unchecked, and adds what is checked', async () => {
+    await renderRecipeDetail(gimlet, { library, pantry: ['gin', 'sugar'] });
     await pressButton('Add to list, Ingredients');
 
     await toggleCheckbox('Gin, 60 ml');
@@ -81,10 +74,9 @@ describe('adding a recipe', () => {
     expect(listItemLabels()).toEqual(['Lime, 1', 'Gin, 60 ml']);
   });
 
-  test('merges plurals and convertible units, and keeps other units side by side', async () => {
+  test('merges plurals and convertible units, and keeps other units separate', async () => {
     const shoppingList = createRecipeShoppingItems(TEST_CATALOG, rickey, 1);
-    await renderApp({ library, recipes: [gimlet], shoppingList });
-    await openPersonalRecipe('Gimlet');
+    await renderRecipeDetail(gimlet, { library, shoppingList });
 
     await addOpenRecipeToList();
     await pressButton('View list');
@@ -131,7 +123,7 @@ test('Undo restores a removed item with its amount', async () => {
   expect(listItemLabels()).toEqual(['Limes, 6']);
 });
 
-test('a ticked item stays ticked after a restart', async () => {
+test('a checked item stays checked after a restart', async () => {
   const services = await renderTypedList('gin, milk');
   await toggleCheckbox('Gin');
 

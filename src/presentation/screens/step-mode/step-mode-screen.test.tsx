@@ -1,12 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { Dimensions } from 'react-native';
 
 import { buildPersonalRecipe } from '@test/builders';
 import type { FakeServices } from '@test/fakes/fake-services';
 import { buildLine } from '@test/library-fixtures';
-import { chooseOption, openPersonalRecipe, pressButton } from '@test/screens/actions';
-import { advanceTime, renderApp } from '@test/screens/render-app';
+import { chooseOption, pressButton, scrollToOffset } from '@test/screens/actions';
+import { advanceTime } from '@test/screens/render-app';
+import { renderRecipeDetail } from '@test/screens/render-screens';
 
 jest.mock('expo-keep-awake');
 
@@ -22,33 +23,34 @@ const recipe = buildPersonalRecipe({
   ],
 });
 
-async function renderRecipeDetail(): Promise<FakeServices> {
-  const services = await renderApp({ recipes: [recipe] });
-  await openPersonalRecipe('Milk Tea');
-  return services;
-}
-
 async function renderStepMode(): Promise<FakeServices> {
-  const services = await renderRecipeDetail();
+  const services = await renderRecipeDetail(recipe);
   await pressButton('Step by step');
   return services;
 }
 
 /** `advanceTime` renders only at its end, whereas a phone renders between two ticks. */
-async function runApp(durationMs: number): Promise<void> {
+async function advanceTimeInForeground(durationMs: number): Promise<void> {
   for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += RENDER_INTERVAL_MS) {
     await advanceTime(RENDER_INTERVAL_MS);
   }
 }
 
 /** Moves the clock without running timers, as time in the background does. */
-async function suspendApp(durationMs: number): Promise<void> {
+async function advanceTimeInBackground(durationMs: number): Promise<void> {
   jest.setSystemTime(Date.now() + durationMs);
-  await runApp(300);
+  await advanceTimeInForeground(300);
+}
+
+function swipeToSecondStep(): Promise<void> {
+  return scrollToOffset(screen.getByText('Step 1 of 3'), {
+    x: Dimensions.get('window').width,
+    y: 0,
+  });
 }
 
 test('keeps the screen awake', async () => {
-  await renderRecipeDetail();
+  await renderRecipeDetail(recipe);
   jest.mocked(useKeepAwake).mockClear();
 
   await pressButton('Step by step');
@@ -58,7 +60,7 @@ test('keeps the screen awake', async () => {
 
 describe('the steps', () => {
   test('show the ingredients that they mention, at the chosen servings and units', async () => {
-    await renderRecipeDetail();
+    await renderRecipeDetail(recipe);
     await pressButton('More servings');
     await pressButton('More servings');
     await chooseOption('US');
@@ -81,14 +83,20 @@ describe('the steps', () => {
     expect(screen.getByText('Milk')).toBeOnTheScreen();
   });
 
-  test('turn forward by swipe and back by button', async () => {
+  test('advance on a swipe', async () => {
     await renderStepMode();
-    const contentOffset = { x: Dimensions.get('window').width, y: 0 };
 
-    fireEvent.scroll(screen.getByText('Step 1 of 3'), { nativeEvent: { contentOffset } });
+    await swipeToSecondStep();
+
     expect(screen.getByText('Step 2 of 3')).toBeOnTheScreen();
+  });
+
+  test('go back on "Back"', async () => {
+    await renderStepMode();
+    await swipeToSecondStep();
 
     await pressButton('Back');
+
     expect(screen.getByText('Step 1 of 3')).toBeOnTheScreen();
   });
 
@@ -120,12 +128,12 @@ describe('a timer', () => {
   test('does not count the time while it is paused', async () => {
     await renderStepMode();
     await pressButton('Start timer');
-    await runApp(2000);
+    await advanceTimeInForeground(2000);
     await pressButton('Pause timer');
 
-    await runApp(5000);
+    await advanceTimeInForeground(5000);
     await pressButton('Start timer');
-    await runApp(1000);
+    await advanceTimeInForeground(1000);
 
     expect(screen.getByRole('timer')).toHaveTextContent('2:57');
   });
@@ -133,10 +141,10 @@ describe('a timer', () => {
   test('stops at its full duration after a reset', async () => {
     await renderStepMode();
     await pressButton('Start timer');
-    await runApp(2000);
+    await advanceTimeInForeground(2000);
 
     await pressButton('Reset timer');
-    await runApp(2000);
+    await advanceTimeInForeground(2000);
 
     expect(screen.getByRole('timer')).toHaveTextContent('3:00');
   });
@@ -146,7 +154,7 @@ describe('a timer', () => {
     await pressButton('Start timer');
     await pressButton('Next step');
 
-    await runApp(2000);
+    await advanceTimeInForeground(2000);
     await pressButton('Step 1 · 2:58');
 
     expect(screen.getByRole('timer')).toHaveTextContent('2:58');
@@ -156,7 +164,7 @@ describe('a timer', () => {
     await renderStepMode();
     await pressButton('Start timer');
 
-    await suspendApp(120_000);
+    await advanceTimeInBackground(120_000);
 
     expect(screen.getByRole('timer')).toHaveTextContent('1:00');
   });
@@ -165,7 +173,7 @@ describe('a timer', () => {
     const services = await renderStepMode();
     await pressButton('Start timer');
 
-    await suspendApp(600_000);
+    await advanceTimeInBackground(600_000);
 
     expect(screen.getByText('Time’s up')).toBeOnTheScreen();
     expect(services.timerAlertCount).toBe(1);
@@ -174,11 +182,11 @@ describe('a timer', () => {
   test('alerts once when it ends on another step while a second timer runs', async () => {
     const services = await renderStepMode();
     await pressButton('Start timer');
-    await suspendApp(178_000);
+    await advanceTimeInBackground(178_000);
     await pressButton('Next step');
     await pressButton('Start timer');
 
-    await runApp(3000);
+    await advanceTimeInForeground(3000);
 
     expect(screen.getByText('Time’s up for step 1')).toBeOnTheScreen();
     expect(services.timerAlertCount).toBe(1);
@@ -190,7 +198,7 @@ describe('a timer', () => {
 
     await pressButton('Close');
     await pressButton('Stop and leave');
-    await suspendApp(600_000);
+    await advanceTimeInBackground(600_000);
 
     expect(services.timerAlertCount).toBe(0);
   });

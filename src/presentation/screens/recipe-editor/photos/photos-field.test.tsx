@@ -2,9 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { convertRecipeToFormValues } from '@domain/editor/form-values';
 import { buildPersonalRecipe, buildPhoto } from '@test/builders';
-import { pressButton } from '@test/screens/actions';
-import { performSystemBack, readStoredRecipes, renderEditor } from '@test/screens/editor-actions';
+import { performSystemBack, pressButton } from '@test/screens/actions';
+import { readStoredRecipes } from '@test/screens/queries';
 import { renderApp } from '@test/screens/render-app';
+import { renderEditor } from '@test/screens/render-screens';
 
 const LIBRARY_URIS = ['a', 'b', 'c', 'd'].map((name) => `file:///library/${name}.jpg`);
 
@@ -23,6 +24,14 @@ test('stops at five photos, also when the picker ignores its limit', async () =>
 
   expect(countPhotos()).toBe(5);
   expect(screen.getByText('A recipe holds up to 5 photos')).toBeOnTheScreen();
+});
+
+test('disables both photo sources at five photos', async () => {
+  const { photoPicker } = await renderEditor(recipe);
+  photoPicker.libraryUris = LIBRARY_URIS;
+
+  await pressButton('Choose from library');
+
   expect(screen.getByLabelText('Take photo')).toBeDisabled();
   expect(screen.getByLabelText('Choose from library')).toBeDisabled();
 });
@@ -94,7 +103,7 @@ describe('Save is disabled during the import of', () => {
     expect(screen.getByLabelText('Save')).toBeDisabled();
   });
 
-  test('the photo that was taken before a kill', async () => {
+  test('the photo that was taken before a restart', async () => {
     const values = convertRecipeToFormValues(recipe);
     const { photoPicker, photoStorage } = await renderApp({
       editorDraft: { baseRecipe: null, values },
