@@ -144,7 +144,7 @@ test('a denied camera offers Open Settings', async ({ page, context }) => {
   await captureState(page, 'editor-camera-denied');
 });
 
-test('closing with unsaved changes asks first', async ({ page }) => {
+test('closing with unsaved changes asks for confirmation', async ({ page }) => {
   await fillField(page, 'Name', 'Mojito');
 
   await pressButton(page, 'Close');

@@ -59,7 +59,7 @@ test('deleting a collection keeps its recipes', async ({ page }) => {
   await captureState(page, 'my-recipes');
 });
 
-test('Recipe Detail takes a recipe out of a collection', async ({ page }) => {
+test('Recipe Detail removes a recipe from a collection', async ({ page }) => {
   await loadSampleData(page);
   await pressButton(page, /^Grandma/);
   await pressButton(page, /^Add to collection/);

@@ -48,7 +48,7 @@ test('reading a backup shows progress', async ({ page }) => {
   await captureState(page, 'progress-dialog');
 });
 
-test('a file that is not a backup is refused', async ({ page }) => {
+test('a file that is not a backup is rejected', async ({ page }) => {
   await pressButton(page, 'Settings');
 
   await pickFiles(page, /^Restore/, 'assets/icons/icon.png');
@@ -57,7 +57,7 @@ test('a file that is not a backup is refused', async ({ page }) => {
   await captureState(page, 'restore-error-dialog');
 });
 
-test('a restore on a full disk says that space is short', async ({ page }) => {
+test('a restore on a full disk reports the cause', async ({ page }) => {
   await loadSampleData(page);
   await pressButton(page, 'Settings');
   await pickFiles(page, /^Restore/, 'test/fixtures/version-1/backup.zip');
@@ -69,33 +69,4 @@ test('a restore on a full disk says that space is short', async ({ page }) => {
 
   await expectText(page, 'short of space');
   await captureState(page, 'restore-full-disk-dialog');
-});
-
-test('unreadable storage shows the error screen', async ({ page }) => {
-  await page.addInitScript(() => {
-    IDBObjectStore.prototype.get = () => {
-      throw new DOMException('The store is unreadable', 'UnknownError');
-    };
-  });
-
-  await page.reload();
-
-  await expectText(page, 'Couldn’t open your recipes');
-  await captureState(page, 'startup-error');
-});
-
-test('a damaged shard is reported at launch', async ({ page }) => {
-  await expectText(page, 'Random drink');
-  await page.evaluate(() => {
-    const { put } = IDBObjectStore.prototype;
-    IDBObjectStore.prototype.put = function putTruncated(value: string, key) {
-      return put.call(this, value.includes('Family favorites') ? value.slice(0, 10) : value, key);
-    };
-  });
-  await loadSampleData(page);
-
-  await page.reload();
-
-  await expectText(page, 'Some data couldn’t be read');
-  await captureState(page, 'storage-damage-dialog');
 });

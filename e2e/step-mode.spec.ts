@@ -18,7 +18,7 @@ test.beforeEach(async ({ page }) => {
   await pressButton(page, 'Step by step');
 });
 
-test('the buttons lead through the steps to the last page', async ({ page }) => {
+test('the buttons advance through the steps to the last page', async ({ page }) => {
   await pressButton(page, 'All ingredients');
   await captureState(page, 'step-mode-ingredient-sheet');
   await pressButton(page, 'Close');
@@ -31,7 +31,7 @@ test('the buttons lead through the steps to the last page', async ({ page }) => 
   await captureState(page, 'step-mode-finished');
 });
 
-test('a swipe turns the page', async ({ page, viewport }) => {
+test('a swipe advances to the next step', async ({ page, viewport }) => {
   await getByRole(page, 'heading', 'Step 1 of 3').hover();
 
   await page.mouse.wheel(viewport?.width ?? 0, 0);
@@ -39,7 +39,7 @@ test('a swipe turns the page', async ({ page, viewport }) => {
   await expect(getByRole(page, 'heading', 'Step 2 of 3')).toBeInViewport();
 });
 
-test('leaving with a timer running on another step asks first', async ({ page }) => {
+test('leaving with a timer running on another step asks for confirmation', async ({ page }) => {
   await pressButton(page, 'Start timer');
   await page.clock.setFixedTime(Date.now() + 72_000);
   await captureState(page, 'step-mode');

@@ -1,4 +1,4 @@
-/** Lists overflowing text, unlabelled controls and small touch targets. Runs inside the page. */
+/** Lists overflowing text, unlabeled controls and small touch targets. Runs inside the page. */
 export function findLayoutProblems(): string[] {
   const MIN_TARGET_SIZE = 43.5;
   const CONTROLS =

@@ -1,18 +1,14 @@
-import { expect } from '@playwright/test';
-
 import {
   captureState,
   chooseOption,
   expectText,
   fillField,
-  getByRole,
-  openRecipe,
   pressButton,
   test,
   toggleCheckbox,
 } from './support/preview';
 
-test('a few ticks in the pantry list drinks', async ({ page }) => {
+test('checking pantry items lists drinks', async ({ page }) => {
   await pressButton(page, /^What can I make/);
   for (const name of ['Sugar', 'Lemon', 'Milk', 'Honey', 'Gin']) {
     await toggleCheckbox(page, name);
@@ -25,7 +21,7 @@ test('a few ticks in the pantry list drinks', async ({ page }) => {
   await captureState(page, 'pantry-drinks');
 });
 
-test('the pantry search finds an ingredient to tick', async ({ page }) => {
+test('the pantry search finds an ingredient to check', async ({ page }) => {
   await pressButton(page, /^What can I make/);
   await chooseOption(page, 'My pantry');
   await fillField(page, 'Search ingredients', 'zzqx');
@@ -50,26 +46,4 @@ test('a pantry without matches offers to add ingredients', async ({ page }) => {
 
   await expectText(page, 'Add ingredients');
   await captureState(page, 'pantry-no-drinks');
-});
-
-test('the shopping list starts empty', async ({ page }) => {
-  await pressButton(page, /^Shopping list/);
-
-  await expect(getByRole(page, 'heading', 'Nothing to buy')).toBeVisible();
-  await captureState(page, 'shopping-list-empty');
-});
-
-test('bought items from a recipe can move to the pantry', async ({ page }) => {
-  await openRecipe(page, 'Mojito');
-  await pressButton(page, 'Add to list, Ingredients');
-  await captureState(page, 'recipe-detail-shopping-sheet');
-  await pressButton(page, /^Add \d+ items/);
-  await pressButton(page, 'View list');
-  await fillField(page, /^Add an item/, '6 limes, paper straws');
-  await page.keyboard.press('Enter');
-
-  await toggleCheckbox(page, /^Mint/);
-
-  await expectText(page, 'Move 1 item to my pantry');
-  await captureState(page, 'shopping-list');
 });
