@@ -1,5 +1,5 @@
 import type { Ingredient, IngredientCategory } from './ingredient';
-import { getSingularWords, listShortenedForms } from './ingredient-words';
+import { getShortestForm, getSingularWords, listShortenedForms } from './ingredient-words';
 
 export const INGREDIENT_CATEGORY_LABELS: Record<IngredientCategory, string> = {
   produce: 'Fruit and vegetables',
@@ -41,15 +41,12 @@ function getLookupKey(words: readonly string[]): string {
 
 function indexByLookupKey(ingredients: readonly Ingredient[]): Map<string, Ingredient> {
   const ingredientsByLookupKey = new Map<string, Ingredient>();
-  for (const ingredient of ingredients) {
-    for (const alias of ingredient.aliases) {
-      ingredientsByLookupKey.set(getLookupKey(getSingularWords(alias)), ingredient);
-    }
-  }
+  const addName = (name: string, ingredient: Ingredient): void => {
+    ingredientsByLookupKey.set(getLookupKey(getSingularWords(name)), ingredient);
+  };
+  ingredients.forEach((item) => item.aliases.forEach((alias) => addName(alias, item)));
   // Names are added last, so that a name takes precedence over another ingredient's alias.
-  for (const ingredient of ingredients) {
-    ingredientsByLookupKey.set(getLookupKey(getSingularWords(ingredient.name)), ingredient);
-  }
+  ingredients.forEach((item) => addName(item.name, item));
   return ingredientsByLookupKey;
 }
 
@@ -76,9 +73,12 @@ export function createIngredientCatalog(ingredients: readonly Ingredient[]): Ing
   };
 }
 
-function findByLongestForm(catalog: IngredientCatalog, name: string): Ingredient | undefined {
-  return listShortenedForms(getSingularWords(name))
-    .map((words) => catalog.ingredientsByLookupKey.get(getLookupKey(words)))
+function findByLongestForm(
+  catalog: IngredientCatalog,
+  words: readonly string[],
+): Ingredient | undefined {
+  return listShortenedForms(words)
+    .map((form) => catalog.ingredientsByLookupKey.get(getLookupKey(form)))
     .find((ingredient) => ingredient !== undefined);
 }
 
@@ -88,9 +88,22 @@ function findByQualifiedName(catalog: IngredientCatalog, name: string): Ingredie
   if (noun === undefined) {
     return undefined;
   }
-  const ingredient = findByLongestForm(catalog, `${qualifier} ${noun}`);
+  const ingredient = findByLongestForm(catalog, getSingularWords(`${qualifier} ${noun}`));
   // Text after a comma can be a second ingredient ("salt, pepper"), so it is never discarded.
-  return ingredient ?? (separator === '(' ? findByLongestForm(catalog, noun) : undefined);
+  return (
+    ingredient ??
+    (separator === '(' ? findByLongestForm(catalog, getSingularWords(noun)) : undefined)
+  );
+}
+
+/** Returns the results of `getSingularWords`, `findIngredient` and `resolveIngredientId` at once. */
+export function resolveIngredientName(
+  catalog: IngredientCatalog,
+  name: string,
+): { words: string[]; ingredient: Ingredient | undefined; id: string } {
+  const words = getSingularWords(name);
+  const ingredient = findByLongestForm(catalog, words) ?? findByQualifiedName(catalog, name);
+  return { words, ingredient, id: ingredient?.id ?? CUSTOM_ID_PREFIX + getShortestForm(words) };
 }
 
 /**
@@ -98,7 +111,7 @@ function findByQualifiedName(catalog: IngredientCatalog, name: string): Ingredie
  * descriptors such as "fresh" and "chilled".
  */
 export function findIngredient(catalog: IngredientCatalog, name: string): Ingredient | undefined {
-  return findByLongestForm(catalog, name) ?? findByQualifiedName(catalog, name);
+  return resolveIngredientName(catalog, name).ingredient;
 }
 
 /**
@@ -106,17 +119,11 @@ export function findIngredient(catalog: IngredientCatalog, name: string): Ingred
  * The pantry and the shopping list store these ids, so their format must stay stable.
  */
 export function resolveIngredientId(catalog: IngredientCatalog, name: string): string {
-  const ingredient = findIngredient(catalog, name);
-  if (ingredient) {
-    return ingredient.id;
-  }
-  const shortestForm = listShortenedForms(getSingularWords(name)).at(-1) ?? [];
-  return CUSTOM_ID_PREFIX + shortestForm.join(' ');
+  return resolveIngredientName(catalog, name).id;
 }
 
-/** Returns the id of every catalog entry that a run of words in `name` names. */
-export function listMentionedIds(catalog: IngredientCatalog, name: string): string[] {
-  const words = getSingularWords(name);
+/** Returns the id of every catalog entry that a run of the singular `words` names. */
+export function listMentionedIds(catalog: IngredientCatalog, words: readonly string[]): string[] {
   const mentionedIds: string[] = [];
   for (let start = 0; start < words.length; start += 1) {
     const maxEnd = Math.min(start + MAX_MENTION_WORD_COUNT, words.length);

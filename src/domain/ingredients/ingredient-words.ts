@@ -32,10 +32,19 @@ export function listShortenedForms(words: readonly string[]): (readonly string[]
   return [words];
 }
 
+/** Returns `words` as one string, without the descriptors at either end. */
+export function getShortestForm(words: readonly string[]): string {
+  return listShortenedForms(words).at(-1)?.join(' ') ?? '';
+}
+
 /**
- * Returns the singular words of `name` with a space before and after each, so that one such key
- * includes another only as whole words.
+ * Returns `words` with a space before and after each, so that one such key includes another only
+ * as whole words.
  */
+export function formatWordsKey(words: readonly string[]): string {
+  return ` ${words.join(' ')} `;
+}
+
 export function getWordsKey(name: string): string {
-  return ` ${getSingularWords(name).join(' ')} `;
+  return formatWordsKey(getSingularWords(name));
 }

@@ -14,7 +14,7 @@ export function describePantryMatch(
   index: RecipeIndex,
   match: PantryMatch,
 ): PantryMatchDescription {
-  const [purchaseId] = match.purchaseIds;
+  const [purchaseId] = match.shortage.purchaseIds;
   return {
     missingName: purchaseId === undefined ? null : getKnownIngredientName(index, purchaseId),
     substitutions: match.substitutions.map(({ ingredientId, substituteId }) => ({

@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 
+import { createIngredientCatalog } from '@domain/ingredients/ingredient-catalog';
 import { NO_FILTERS } from '@domain/search/recipe-filters';
+import { buildRecipeIndex } from '@domain/search/recipe-index';
+import { buildIngredient } from '@test/builders';
 import { buildDrink, buildIndex, SEARCH_CATALOG } from '@test/search-fixtures';
 
 import { matchPantry, type PantryResult } from './match-pantry';
@@ -41,6 +44,23 @@ test('counts the drinks in which a purchase replaces a more specific kind', () =
   const { bestPurchase } = matchDrinks([], [['mint'], ['gin'], ['London dry gin']]);
 
   expect(bestPurchase).toMatchObject({ ingredientId: 'gin', recipeCount: 2 });
+});
+
+test('does not credit a substitute in a drink that also calls for it', () => {
+  const drinks = [['London dry gin', 'gin'], ['London dry gin', 'gin'], ['gin']];
+  const catalog = createIngredientCatalog([
+    buildIngredient('vodka'),
+    buildIngredient('gin', { substituteIds: ['vodka'] }),
+    buildIngredient('london-dry-gin', { parentId: 'gin' }),
+  ]);
+  const index = buildRecipeIndex(
+    drinks.map((lineNames) => buildDrink('Drink', ...lineNames)),
+    catalog,
+  );
+
+  const { bestPurchase } = matchPantry(index, ['vodka'], NO_FILTERS);
+
+  expect(bestPurchase).toMatchObject({ ingredientId: 'london-dry-gin', recipeCount: 2 });
 });
 
 test('prefers a common ingredient to a rare kind of it', () => {

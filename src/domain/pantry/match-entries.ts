@@ -1,14 +1,15 @@
 import type { IndexEntry } from '@domain/search/index-entry';
+import type { RecipeIndex } from '@domain/search/recipe-index';
 
-import type { Shortage, Stock } from './stock';
+import { addShortage, NO_SHORTAGE, type Shortage } from './shortage';
+import { listPurchaseIds, listSubstituteIds, type Stock } from './stock';
+import { addSubstitution, type Substitution } from './substitutions';
 
 export interface PantryMatch {
   entry: IndexEntry;
-  substitutions: readonly { ingredientId: string; substituteId: string }[];
+  substitutions: readonly Substitution[];
   /** The required ingredients that are neither available nor substituted. */
-  missingIds: readonly string[];
-  /** The ingredients of which buying any one supplies all of `missingIds`, most direct first. */
-  purchaseIds: readonly string[];
+  shortage: Shortage;
 }
 
 export interface PantryMatches {
@@ -16,65 +17,85 @@ export interface PantryMatches {
   oneAway: readonly PantryMatch[];
 }
 
-const NONE: readonly never[] = [];
-
-/** An ingredient fills one role, so a drink of lemon and lime is not made with lemon alone. */
-export function canSubstitute(
-  { entry, substitutions }: PantryMatch,
-  substituteId: string,
-): boolean {
-  return (
-    entry.requiredIngredients.every(({ id }) => id !== substituteId) &&
-    substitutions.every((substitution) => substitution.substituteId !== substituteId)
-  );
+interface UnavailableIngredient {
+  substituteIds: readonly string[];
+  /** Applies to a recipe that can use none of `substituteIds`. */
+  shortage: Shortage;
 }
 
-/** Adds a substitution for `shortage` to `match` if possible, and returns whether it has one. */
-function addSubstitution(match: PantryMatch, shortage: Shortage): boolean {
-  if (match.substitutions.some(({ ingredientId }) => ingredientId === shortage.id)) {
-    return true;
-  }
-  const substituteId = shortage.substituteIds.find((id) => canSubstitute(match, id));
-  if (substituteId === undefined) {
-    return false;
-  }
-  match.substitutions = [...match.substitutions, { ingredientId: shortage.id, substituteId }];
-  return true;
+/** Indexed by ingredient ordinal, with null for an ingredient that is available. */
+type UnavailableIngredients = readonly (UnavailableIngredient | null)[];
+
+function listUnavailableIngredients(stock: Stock): UnavailableIngredients {
+  return stock.index.ingredients.map(({ id }) => {
+    if (stock.availableIds.has(id)) {
+      return null;
+    }
+    const shortage = { missingIds: [id], purchaseIds: listPurchaseIds(stock, id) };
+    return { substituteIds: listSubstituteIds(stock, id), shortage };
+  });
 }
 
-/** Adds `shortage` to what `match` misses, and returns whether one purchase supplies it all. */
-function addMissingIngredient(match: PantryMatch, { id, purchaseIds }: Shortage): boolean {
-  if (match.missingIds.length === 0) {
-    match.missingIds = [id];
-    match.purchaseIds = purchaseIds;
-  } else if (!match.missingIds.includes(id)) {
-    match.missingIds = match.missingIds.concat(id);
-    match.purchaseIds = match.purchaseIds.filter((purchaseId) => purchaseIds.includes(purchaseId));
-  }
-  return match.purchaseIds.length > 0;
+/** Reads the lines of `entry` in order. Returns null if it needs more than one purchase. */
+function matchLines(entry: IndexEntry, ingredients: UnavailableIngredients): PantryMatch | null {
+  const substitutions: Substitution[] = [];
+  let shortage: Shortage | null = NO_SHORTAGE;
+  entry.requiredIngredients.forEach(({ id, ordinal }) => {
+    const ingredient = ingredients[ordinal];
+    if (ingredient && !addSubstitution(entry, substitutions, id, ingredient.substituteIds)) {
+      shortage = addShortage(shortage, ingredient.shortage);
+    }
+  });
+  return shortage && { entry, substitutions, shortage };
 }
 
-/** Adds `shortage` to `match`, and returns whether `match` needs at most one purchase. */
-function addShortage(match: PantryMatch, shortage: Shortage): boolean {
-  const isSubstituted = shortage.substituteIds.length > 0 && addSubstitution(match, shortage);
-  return isSubstituted || addMissingIngredient(match, shortage);
+/**
+ * Returns, by entry ordinal, the shortage from the lines that have no substitute, and whether any
+ * line has one. This settles most entries at half the cost of `matchLines`.
+ */
+function summarizeEntries(
+  { requiredInvertedIndex, nextEntryOrdinal }: RecipeIndex,
+  ingredients: UnavailableIngredients,
+): { shortages: (Shortage | null)[]; hasSubstitute: boolean[] } {
+  const shortages = new Array<Shortage | null>(nextEntryOrdinal).fill(NO_SHORTAGE);
+  const hasSubstitute = new Array<boolean>(nextEntryOrdinal).fill(false);
+  requiredInvertedIndex.forEach((entryOrdinals, ingredientOrdinal) => {
+    const ingredient = ingredients[ingredientOrdinal];
+    if (!ingredient) {
+      return;
+    }
+    const { substituteIds, shortage } = ingredient;
+    const isReplaceable = substituteIds.length > 0;
+    entryOrdinals.forEach((ordinal) => {
+      if (isReplaceable) {
+        hasSubstitute[ordinal] = true;
+      } else {
+        shortages[ordinal] = addShortage(shortages[ordinal] ?? null, shortage);
+      }
+    });
+  });
+  return { shortages, hasSubstitute };
 }
 
 /** Returns the `entries` that `stock` makes and those that need one purchase, in the same order. */
 export function matchEntries(entries: readonly IndexEntry[], stock: Stock): PantryMatches {
-  const { isAvailable, getShortage } = stock;
+  const ingredients = listUnavailableIngredients(stock);
+  const { shortages, hasSubstitute } = summarizeEntries(stock.index, ingredients);
   const ready: PantryMatch[] = [];
   const oneAway: PantryMatch[] = [];
 
   entries.forEach((entry) => {
-    const match: PantryMatch = { entry, substitutions: NONE, missingIds: NONE, purchaseIds: NONE };
-    const needsAtMostOnePurchase = entry.requiredIngredients.every(
-      (line) => isAvailable[line.ordinal] === true || addShortage(match, getShortage(line.id)),
-    );
-    if (needsAtMostOnePurchase) {
-      (match.missingIds.length === 0 ? ready : oneAway).push(match);
+    const shortage = shortages[entry.ordinal];
+    if (!shortage) {
+      return;
+    }
+    const dependsOnLineOrder = hasSubstitute[entry.ordinal] || shortage.missingIds.length > 1;
+    const match = dependsOnLineOrder
+      ? matchLines(entry, ingredients)
+      : { entry, substitutions: [], shortage };
+    if (match) {
+      (match.shortage === NO_SHORTAGE ? ready : oneAway).push(match);
     }
   });
-
   return { ready, oneAway };
 }

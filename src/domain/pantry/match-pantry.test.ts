@@ -1,4 +1,5 @@
 import { NO_FILTERS } from '@domain/search/recipe-filters';
+import { updateRecipeIndex } from '@domain/search/recipe-index';
 import { buildIngredientLine } from '@test/builders';
 import { buildDrink, buildIndex } from '@test/search-fixtures';
 
@@ -89,4 +90,20 @@ test('applies the filters to both lists and to the purchase', () => {
   const result = matchPantry(index, ['lime'], { ...NO_FILTERS, category: 'coffee' });
 
   expect(result).toEqual({ ready: [], oneAway: [], bestPurchase: null });
+});
+
+test('needs two purchases when the substitute for one of two missing lines is in use', () => {
+  expect(matchLines(['lemon'], ['lime juice', 'lemon juice', 'mint'])).toBeUndefined();
+});
+
+test('matches an edited recipe by its new lines', () => {
+  const recipe = buildDrink('Cooler', 'rum', 'mint');
+  const editedRecipe = { ...buildDrink('Cooler', 'gin', 'ginger beer'), id: recipe.id };
+  const index = updateRecipeIndex(buildIndex(recipe), [editedRecipe], []);
+
+  const { oneAway } = matchPantry(index, ['gin'], NO_FILTERS);
+
+  expect(oneAway.map((match) => describePantryMatch(index, match).missingName)).toEqual([
+    'ginger beer',
+  ]);
 });

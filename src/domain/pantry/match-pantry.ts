@@ -17,6 +17,7 @@ export function matchPantry(
   filters: RecipeFilters,
 ): PantryResult {
   const stock = createStock(index, pantry);
-  const matches = matchEntries(filterEntries(index.entries, filters), stock);
-  return { ...matches, bestPurchase: findBestPurchase({ index, stock, filters, matches }) };
+  const entries = filterEntries(index.entries, filters);
+  const { ready, oneAway } = matchEntries(entries, stock);
+  return { ready, oneAway, bestPurchase: findBestPurchase(entries, oneAway, stock) };
 }

@@ -3,14 +3,13 @@ import {
   type IngredientGroup,
 } from '@domain/ingredients/group-by-ingredient-category';
 import { findIngredient, isWaterOrIce } from '@domain/ingredients/ingredient-catalog';
-import { getUseCount } from '@domain/search/ingredient-usage';
 import {
   createKnownIngredient,
   getKnownIngredientName,
   listKnownIngredients,
   searchKnownIngredients,
 } from '@domain/search/known-ingredients';
-import type { RecipeIndex } from '@domain/search/recipe-index';
+import { getUseCount, type RecipeIndex } from '@domain/search/recipe-index';
 
 import type { Pantry } from './pantry';
 

@@ -1,5 +1,4 @@
-import { getUseCount } from '@domain/search/ingredient-usage';
-import type { RecipeIndex } from '@domain/search/recipe-index';
+import { getUseCount, type RecipeIndex } from '@domain/search/recipe-index';
 
 import { getAvailableIds, type Pantry } from './pantry';
 
@@ -9,78 +8,47 @@ import { getAvailableIds, type Pantry } from './pantry';
  */
 const MIN_KIND_USE_RATIO = 0.5;
 
-/** An ingredient that a pantry does not satisfy. */
-export interface Shortage {
-  id: string;
-  /** The available ingredients that can replace it, preferred first. */
-  substituteIds: readonly string[];
-  /** The ingredients of which buying any one makes it available, starting with itself. */
-  purchaseIds: readonly string[];
-}
-
-/** What a pantry provides for the recipes of one index. Shortages are computed on first use. */
+/** What a pantry provides for the recipes of one index. */
 export interface Stock {
+  index: RecipeIndex;
   pantry: Pantry;
   availableIds: ReadonlySet<string>;
-  /** Whether each of `index.ingredients` is in `availableIds`. */
-  isAvailable: readonly boolean[];
-  /** `id` must not be in `availableIds`. */
-  getShortage: (id: string) => Shortage;
 }
 
-function listPurchaseIds(
-  index: RecipeIndex,
-  availableIds: ReadonlySet<string>,
-  id: string,
+export function createStock(index: RecipeIndex, pantry: Pantry): Stock {
+  return { index, pantry, availableIds: getAvailableIds(index.catalog, pantry) };
+}
+
+/** Returns the available ingredients that can replace `missingId`, preferred first. */
+export function listSubstituteIds(
+  { index, pantry, availableIds }: Stock,
+  missingId: string,
 ): string[] {
+  const { substituteIds = [], parentId } = index.catalog.ingredientsById.get(missingId) ?? {};
+  const ids = substituteIds.filter((id) => availableIds.has(id));
+  // Someone who ticked plain "gin" can use it where a recipe names London dry gin.
+  return parentId !== undefined && pantry.includes(parentId) ? [...ids, parentId] : ids;
+}
+
+/** Returns the ingredients of which buying any one supplies `missingId`, starting with itself. */
+export function listPurchaseIds({ index, availableIds }: Stock, missingId: string): string[] {
   const { ingredientsById, childrenByParentId } = index.catalog;
-  if (!childrenByParentId.has(id) && ingredientsById.get(id)?.madeFromIds.length === 0) {
-    return [id];
+  if (!childrenByParentId.has(missingId) && !ingredientsById.get(missingId)?.madeFromIds.length) {
+    return [missingId];
   }
   // Iteration over a Set also visits the ids that are added during the loop, once each.
-  const purchaseIds = new Set([id]);
-  for (const purchaseId of purchaseIds) {
+  const purchaseIds = new Set([missingId]);
+  purchaseIds.forEach((purchaseId) => {
     const sourceIds = ingredientsById.get(purchaseId)?.madeFromIds ?? [];
     const missingSourceIds = sourceIds.filter((sourceId) => !availableIds.has(sourceId));
     if (missingSourceIds.length === 1) {
       missingSourceIds.forEach((sourceId) => purchaseIds.add(sourceId));
     }
-    for (const kind of childrenByParentId.get(purchaseId) ?? []) {
+    childrenByParentId.get(purchaseId)?.forEach((kind) => {
       if (getUseCount(index, kind.id) >= MIN_KIND_USE_RATIO * getUseCount(index, purchaseId)) {
         purchaseIds.add(kind.id);
       }
-    }
-  }
+    });
+  });
   return [...purchaseIds];
-}
-
-export function createStock(index: RecipeIndex, pantry: Pantry): Stock {
-  const availableIds = getAvailableIds(index.catalog, pantry);
-  const pantryIds = new Set(pantry);
-  const shortagesById = new Map<string, Shortage>();
-
-  function createShortage(id: string): Shortage {
-    const ingredient = index.catalog.ingredientsById.get(id);
-    if (!ingredient) {
-      return { id, substituteIds: [], purchaseIds: [id] };
-    }
-    const substituteIds = ingredient.substituteIds.filter((item) => availableIds.has(item));
-    // Someone who ticked plain "gin" can use it where a recipe names London dry gin.
-    if (ingredient.parentId !== undefined && pantryIds.has(ingredient.parentId)) {
-      substituteIds.push(ingredient.parentId);
-    }
-    return { id, substituteIds, purchaseIds: listPurchaseIds(index, availableIds, id) };
-  }
-
-  function getShortage(id: string): Shortage {
-    let shortage = shortagesById.get(id);
-    if (!shortage) {
-      shortage = createShortage(id);
-      shortagesById.set(id, shortage);
-    }
-    return shortage;
-  }
-
-  const isAvailable = index.ingredients.map(({ id }) => availableIds.has(id));
-  return { pantry, availableIds, isAvailable, getShortage };
 }

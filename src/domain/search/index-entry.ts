@@ -2,12 +2,11 @@ import {
   getAncestorIds,
   isWaterOrIce,
   listMentionedIds,
-  resolveIngredientId,
+  resolveIngredientName,
   type IngredientCatalog,
 } from '@domain/ingredients/ingredient-catalog';
-import { getWordsKey } from '@domain/ingredients/ingredient-words';
+import { formatWordsKey } from '@domain/ingredients/ingredient-words';
 import { isPersonalRecipe, type Recipe } from '@domain/recipes/recipe';
-import { compareText } from '@domain/text/compare-text';
 import { normalizeText } from '@domain/text/normalize-text';
 
 import { createNameKeys, type NameKeys } from './name-search';
@@ -27,6 +26,8 @@ export interface IndexedIngredient {
 }
 
 export interface IndexEntry extends NameKeys {
+  /** A small integer that is unique to this entry and, unlike its A-Z index, never changes. */
+  ordinal: number;
   recipe: Recipe;
   /** One element per line of `recipe.ingredients`, in the same order. */
   ingredients: readonly IndexedIngredient[];
@@ -43,13 +44,13 @@ export function createIndexedIngredient(
   name: string,
   ordinal: number,
 ): IndexedIngredient {
-  const id = resolveIngredientId(catalog, name);
-  const catalogIds = catalog.ingredientsById.has(id) ? [id] : listMentionedIds(catalog, name);
+  const { words, ingredient, id } = resolveIngredientName(catalog, name);
+  const catalogIds = ingredient ? [id] : listMentionedIds(catalog, words);
   return {
     ordinal,
     name,
     nameKey: normalizeText(name),
-    wordsKey: getWordsKey(name),
+    wordsKey: formatWordsKey(words),
     id,
     kindIds: catalogIds.concat(...catalogIds.map((item) => getAncestorIds(catalog, item))),
     isWaterOrIce: isWaterOrIce(catalog, id),
@@ -58,16 +59,14 @@ export function createIndexedIngredient(
 
 export function createIndexEntry(
   recipe: Recipe,
+  nameKey: string,
   ingredients: readonly IndexedIngredient[],
+  ordinal: number,
 ): IndexEntry {
-  const { nameKey, aliasKeys, searchText } = createNameKeys(recipe.name, getRecipeAliases(recipe));
+  const { aliasKeys, searchText } = createNameKeys(recipe.name, getRecipeAliases(recipe), nameKey);
   const requiredIngredients = ingredients.filter(
     (ingredient, lineIndex) =>
       !ingredient.isWaterOrIce && !recipe.ingredients[lineIndex]?.isOptional,
   );
-  return { recipe, nameKey, aliasKeys, searchText, ingredients, requiredIngredients };
-}
-
-export function compareEntries(a: IndexEntry, b: IndexEntry): number {
-  return compareText(a.nameKey, b.nameKey) || compareText(a.recipe.id, b.recipe.id);
+  return { ordinal, recipe, nameKey, aliasKeys, searchText, ingredients, requiredIngredients };
 }

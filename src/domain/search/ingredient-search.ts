@@ -1,6 +1,5 @@
 import type { IndexEntry } from './index-entry';
 import type { IngredientMatcher, IngredientTerm } from './ingredient-terms';
-import { getEntryIndexes } from './ingredient-usage';
 import type { RecipeIndex } from './recipe-index';
 import { sortByRank } from './sort-by-rank';
 
@@ -10,19 +9,15 @@ function createCachedMatcher({ matchesIngredient }: IngredientTerm): IngredientM
   return (ingredient) => (resultsByOrdinal[ingredient.ordinal] ??= matchesIngredient(ingredient));
 }
 
-/** Returns the number of lines that match `term`, for each of `index.entries`. */
-function countMatchingLines(index: RecipeIndex, term: IngredientTerm): Uint32Array {
-  const lineCounts = new Uint32Array(index.entries.length);
-  for (const { ordinal } of index.ingredients.filter(term.matchesIngredient)) {
-    getEntryIndexes(index, ordinal).forEach((entryIndex) => {
-      lineCounts[entryIndex] = (lineCounts[entryIndex] ?? 0) + 1;
+/** Returns, by entry ordinal, the number of lines that `matcher` accepts. */
+export function countMatchingLines(index: RecipeIndex, matcher: IngredientMatcher): Uint32Array {
+  const lineCounts = new Uint32Array(index.nextEntryOrdinal);
+  index.ingredients.filter(matcher).forEach(({ ordinal }) => {
+    index.invertedIndex[ordinal]?.forEach((entryOrdinal) => {
+      lineCounts[entryOrdinal] = (lineCounts[entryOrdinal] ?? 0) + 1;
     });
-  }
+  });
   return lineCounts;
-}
-
-function hasLineForEach(entry: IndexEntry, matchers: readonly IngredientMatcher[]): boolean {
-  return matchers.every((matcher) => entry.ingredients.some(matcher));
 }
 
 function countExtraLines(entry: IndexEntry, matchers: readonly IngredientMatcher[]): number {
@@ -38,18 +33,18 @@ export function searchByIngredients(
   if (!firstTerm) {
     return index.entries;
   }
-  const firstTermLineCounts = countMatchingLines(index, firstTerm);
-  const matchers = terms.map(createCachedMatcher);
-  const otherMatchers = matchers.slice(1);
+  const lineCounts = countMatchingLines(index, firstTerm.matchesIngredient);
+  let entries = index.entries.filter(({ ordinal }) => lineCounts[ordinal] !== 0);
+  if (terms.length === 1) {
+    return sortByRank(
+      entries,
+      ({ ingredients, ordinal }) => ingredients.length - (lineCounts[ordinal] ?? 0),
+    );
+  }
 
-  return sortByRank(index.entries, (entry, entryIndex) => {
-    const firstTermLineCount = firstTermLineCounts[entryIndex];
-    if (!firstTermLineCount) {
-      return null;
-    }
-    if (otherMatchers.length === 0) {
-      return entry.ingredients.length - firstTermLineCount;
-    }
-    return hasLineForEach(entry, otherMatchers) ? countExtraLines(entry, matchers) : null;
-  });
+  const matchers = terms.map(createCachedMatcher);
+  for (const matcher of matchers.slice(1)) {
+    entries = entries.filter(({ ingredients }) => ingredients.some(matcher));
+  }
+  return sortByRank(entries, (entry) => countExtraLines(entry, matchers));
 }

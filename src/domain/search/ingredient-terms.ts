@@ -25,12 +25,13 @@ function createChipMatcher(catalog: IngredientCatalog, chip: string): Ingredient
   if (!ingredient) {
     return createSubstringMatcher(chip);
   }
+  const { id, name } = ingredient;
   const chipKey = getWordsKey(chip);
-  const ingredientKey = getWordsKey(ingredient.name);
+  const ingredientKey = getWordsKey(name);
   return ({ kindIds, wordsKey }) =>
-    kindIds.includes(ingredient.id) ||
+    kindIds.includes(id) ||
     wordsKey.includes(chipKey) ||
-    wordsKey.includes(ingredientKey);
+    (ingredientKey !== chipKey && wordsKey.includes(ingredientKey));
 }
 
 /** Returns one term per chip, and one for the text in the field unless it is blank. */

@@ -6,7 +6,6 @@ import {
 import { getWordsKey } from '@domain/ingredients/ingredient-words';
 import { compareText } from '@domain/text/compare-text';
 
-import { getEntryIndexes } from './ingredient-usage';
 import { memoizeByReference } from './memoize-by-reference';
 import { createNameKeys, searchByName, type NameKeys } from './name-search';
 import type { RecipeIndex } from './recipe-index';
@@ -34,7 +33,7 @@ function listCustomIngredients(index: RecipeIndex): KnownIngredient[] {
   const ingredientsById = new Map<string, KnownIngredient>();
   for (const ingredient of index.ingredients) {
     const { id, name } = ingredient;
-    const isUsed = getEntryIndexes(index, ingredient.ordinal).length > 0;
+    const isUsed = index.invertedIndex[ingredient.ordinal]?.length !== 0;
     if (isUsed && !index.catalog.ingredientsById.has(id) && !ingredientsById.has(id)) {
       ingredientsById.set(id, createKnownIngredient(id, name));
     }

@@ -29,12 +29,13 @@ function listSpellingKeys(name: string): string[] {
   return spellings.filter((spelling) => spelling !== foldedName).map(normalizeText);
 }
 
-export function createNameKeys(name: string, aliases: readonly string[]): NameKeys {
-  const nameKey = normalizeText(name);
+export function createNameKeys(
+  name: string,
+  aliases: readonly string[],
+  nameKey = normalizeText(name),
+): NameKeys {
   const aliasKeys = listSpellingKeys(name);
-  for (const alias of aliases) {
-    aliasKeys.push(normalizeText(alias), ...listSpellingKeys(alias));
-  }
+  aliases.forEach((alias) => aliasKeys.push(normalizeText(alias), ...listSpellingKeys(alias)));
   return { nameKey, aliasKeys, searchText: ['', nameKey, ...aliasKeys].join(' ') };
 }
 

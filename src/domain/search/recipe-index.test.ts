@@ -1,5 +1,5 @@
 import { buildPersonalRecipe } from '@test/builders';
-import { buildIndex, buildIndexOfNames, getRecipeNames } from '@test/search-fixtures';
+import { buildDrink, buildIndex, buildIndexOfNames, getRecipeNames } from '@test/search-fixtures';
 
 import { updateRecipeIndex } from './recipe-index';
 
@@ -61,4 +61,13 @@ test('keeps the identity of unchanged entries', () => {
   const nextIndex = updateRecipeIndex(index, [mojito], []);
 
   expect(nextIndex.entries[0]).toBe(index.entries[0]);
+});
+
+test('counts the ingredient uses of an edited recipe once', () => {
+  const gimlet = buildDrink('Gimlet', 'gin', 'lime juice');
+  const editedGimlet = { ...buildDrink('Gimlet', 'rum', 'Lime juice', 'lime'), id: gimlet.id };
+
+  const { useCounts } = updateRecipeIndex(buildIndex(gimlet), [editedGimlet], []);
+
+  expect(Object.fromEntries(useCounts)).toEqual({ gin: 0, rum: 1, 'lime-juice': 1, lime: 2 });
 });

@@ -1,13 +1,16 @@
 import type { IngredientCatalog } from '@domain/ingredients/ingredient-catalog';
 import type { IngredientLine, Recipe } from '@domain/recipes/recipe';
+import { normalizeText } from '@domain/text/normalize-text';
 
 import {
-  compareEntries,
   createIndexedIngredient,
   createIndexEntry,
   type IndexedIngredient,
   type IndexEntry,
 } from './index-entry';
+import { countLines, countUses } from './ingredient-usage';
+import { updateInvertedIndex, type InvertedIndex } from './inverted-index';
+import { compareEntries, mergeEntries } from './sorted-entries';
 
 export type { IndexEntry };
 
@@ -17,40 +20,22 @@ export interface RecipeIndex {
   /** Sorted A-Z. An entry keeps its identity across updates until its recipe changes. */
   entries: readonly IndexEntry[];
   entriesById: ReadonlyMap<string, IndexEntry>;
+  /** Exceeds every `IndexEntry.ordinal`, so it is the length of an array that they index. */
+  nextEntryOrdinal: number;
   /** Every ingredient name seen since the build. Append-only, so that ordinals stay valid. */
   ingredients: readonly IndexedIngredient[];
+  /** The inverse of `IndexEntry.ingredients`. */
+  invertedIndex: InvertedIndex;
+  /** The inverse of `IndexEntry.requiredIngredients`. */
+  requiredInvertedIndex: InvertedIndex;
+  /** The number of lines that call for each ingredient id. */
+  lineCounts: ReadonlyMap<string, number>;
+  /** The number of lines that call for each ingredient id or for something made from it. */
+  useCounts: ReadonlyMap<string, number>;
 }
 
-/** Up to this many entries, binary insertion is cheaper than sorting all entries again. */
-const MAX_INSERTION_COUNT = 100;
-
-function findInsertionIndex(entries: readonly IndexEntry[], entry: IndexEntry): number {
-  let low = 0;
-  let high = entries.length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    const middleEntry = entries[middle];
-    if (middleEntry && compareEntries(middleEntry, entry) < 0) {
-      low = middle + 1;
-    } else {
-      high = middle;
-    }
-  }
-  return low;
-}
-
-function insertEntries(
-  sortedEntries: readonly IndexEntry[],
-  addedEntries: readonly IndexEntry[],
-): IndexEntry[] {
-  if (addedEntries.length > MAX_INSERTION_COUNT) {
-    return sortedEntries.concat(addedEntries).sort(compareEntries);
-  }
-  const entries = sortedEntries.slice();
-  for (const entry of addedEntries) {
-    entries.splice(findInsertionIndex(entries, entry), 0, entry);
-  }
-  return entries;
+export function getUseCount(index: RecipeIndex, ingredientId: string): number {
+  return index.useCounts.get(ingredientId) ?? 0;
 }
 
 export function buildRecipeIndex(
@@ -61,9 +46,41 @@ export function buildRecipeIndex(
     catalog,
     entries: [],
     entriesById: new Map(),
+    nextEntryOrdinal: 0,
     ingredients: [],
+    invertedIndex: [],
+    requiredInvertedIndex: [],
+    lineCounts: new Map(),
+    useCounts: new Map(),
   };
   return updateRecipeIndex(emptyIndex, recipes, []);
+}
+
+/** Returns the entries of `recipes` A-Z, and `index.ingredients` extended by their new names. */
+function createEntries(
+  index: RecipeIndex,
+  recipes: readonly Recipe[],
+): { addedEntries: IndexEntry[]; ingredients: IndexedIngredient[] } {
+  const ingredientsByName = new Map(index.ingredients.map((item) => [item.name, item]));
+
+  function internIngredient({ name }: IngredientLine): IndexedIngredient {
+    let ingredient = ingredientsByName.get(name);
+    if (!ingredient) {
+      ingredient = createIndexedIngredient(index.catalog, name, ingredientsByName.size);
+      ingredientsByName.set(name, ingredient);
+    }
+    return ingredient;
+  }
+
+  // Sorting first allocates the entries in the order of later scans, which avoids cache misses.
+  const addedEntries = recipes
+    .map((recipe) => ({ recipe, nameKey: normalizeText(recipe.name) }))
+    .sort(compareEntries)
+    .map(({ recipe, nameKey }, offset) => {
+      const lines = recipe.ingredients.map(internIngredient);
+      return createIndexEntry(recipe, nameKey, lines, index.nextEntryOrdinal + offset);
+    });
+  return { addedEntries, ingredients: [...ingredientsByName.values()] };
 }
 
 /**
@@ -76,38 +93,37 @@ export function updateRecipeIndex(
   deletedRecipeIds: readonly string[],
 ): RecipeIndex {
   const entriesById = new Map(index.entriesById);
-  const ingredientsByName = new Map(index.ingredients.map((item) => [item.name, item]));
-
-  function internIngredient({ name }: IngredientLine): IndexedIngredient {
-    let ingredient = ingredientsByName.get(name);
-    if (!ingredient) {
-      ingredient = createIndexedIngredient(index.catalog, name, ingredientsByName.size);
-      ingredientsByName.set(name, ingredient);
-    }
-    return ingredient;
-  }
-
-  const removedEntries = new Set<IndexEntry>();
-  for (const id of [...deletedRecipeIds, ...savedRecipes.map((recipe) => recipe.id)]) {
+  const removedEntries: IndexEntry[] = [];
+  const removedIds = deletedRecipeIds.concat(savedRecipes.map((recipe) => recipe.id));
+  removedIds.forEach((id) => {
     const entry = entriesById.get(id);
     if (entry) {
       entriesById.delete(id);
-      removedEntries.add(entry);
+      removedEntries.push(entry);
     }
-  }
+  });
 
-  const addedEntries = savedRecipes.map((recipe) =>
-    createIndexEntry(recipe, recipe.ingredients.map(internIngredient)),
-  );
-  for (const entry of addedEntries) {
-    entriesById.set(entry.recipe.id, entry);
-  }
+  const { addedEntries, ingredients } = createEntries(index, savedRecipes);
+  addedEntries.forEach((entry) => entriesById.set(entry.recipe.id, entry));
 
-  const keptEntries = index.entries.filter((entry) => !removedEntries.has(entry));
+  const removedEntrySet = new Set(removedEntries);
+  const keptEntries = index.entries.filter((entry) => !removedEntrySet.has(entry));
+  const change = { ingredients, addedEntries, removedEntries };
+  const invertedIndex = updateInvertedIndex(index.invertedIndex, 'ingredients', change);
+  const lineCounts = countLines(ingredients, invertedIndex);
   return {
     catalog: index.catalog,
-    entries: insertEntries(keptEntries, addedEntries),
+    entries: mergeEntries(keptEntries, addedEntries),
     entriesById,
-    ingredients: [...ingredientsByName.values()],
+    nextEntryOrdinal: index.nextEntryOrdinal + addedEntries.length,
+    ingredients,
+    invertedIndex,
+    requiredInvertedIndex: updateInvertedIndex(
+      index.requiredInvertedIndex,
+      'requiredIngredients',
+      change,
+    ),
+    lineCounts,
+    useCounts: countUses(index.catalog, lineCounts),
   };
 }

@@ -6,8 +6,6 @@ import {
 import { isPersonalRecipe, type Recipe } from '@domain/recipes/recipe';
 
 import type { IndexEntry } from './index-entry';
-import { getEntryIndexes } from './ingredient-usage';
-import { memoizeByReference } from './memoize-by-reference';
 import type { RecipeIndex } from './recipe-index';
 
 /** The similarity of two different ingredients of one family, such as bourbon and rye. */
@@ -16,7 +14,7 @@ const FAMILY_SIMILARITY = 0.6;
 const LINE_WEIGHT_RATIO = 0.9;
 const SCORE_WEIGHTS = { ingredients: 1, tags: 0.2, nameWords: 0.2, category: 0.1, classic: 0.1 };
 
-interface Feature {
+export interface Feature {
   id: string;
   familyId: string;
   weight: number;
@@ -37,11 +35,11 @@ function getFamilyId(catalog: IngredientCatalog, id: string): string {
 }
 
 /** Returns one feature per `index.ingredients`. A family weighs more the fewer lines use it. */
-export const listIndexFeatures = memoizeByReference((index: RecipeIndex): Feature[] => {
+export function listIndexFeatures(index: RecipeIndex): Feature[] {
   const lineCounts = new Map<string, number>();
   const features = index.ingredients.map((ingredient) => {
     const familyId = getFamilyId(index.catalog, ingredient.id);
-    const lineCount = getEntryIndexes(index, ingredient.ordinal).length;
+    const lineCount = index.invertedIndex[ingredient.ordinal]?.length ?? 0;
     lineCounts.set(familyId, (lineCounts.get(familyId) ?? 0) + lineCount);
     return { id: ingredient.id, familyId };
   });
@@ -50,15 +48,18 @@ export const listIndexFeatures = memoizeByReference((index: RecipeIndex): Featur
     familyId,
     weight: Math.log(1 + index.entries.length / (1 + (lineCounts.get(familyId) ?? 0))),
   }));
-});
+}
 
-export function createProfile(index: RecipeIndex, entry: IndexEntry): Profile {
-  const indexFeatures = listIndexFeatures(index);
+export function createProfile(indexFeatures: readonly Feature[], entry: IndexEntry): Profile {
   const features: Feature[] = [];
   for (const { ordinal } of entry.requiredIngredients) {
     const feature = indexFeatures[ordinal];
     if (feature) {
-      features.push({ ...feature, weight: feature.weight * LINE_WEIGHT_RATIO ** features.length });
+      features.push({
+        id: feature.id,
+        familyId: feature.familyId,
+        weight: feature.weight * LINE_WEIGHT_RATIO ** features.length,
+      });
     }
   }
   return { recipe: entry.recipe, nameWords: entry.nameKey.split(' '), features };

@@ -32,22 +32,24 @@ function correctWord(entries: readonly IndexEntry[], word: string): string | und
   return splitJoinedWords(word, knownWords) ?? findClosestText(word, knownWords);
 }
 
+interface Correction {
+  words: string[];
+  /** The entries that match all of `words`. */
+  entries: readonly IndexEntry[];
+}
+
 /** Corrects each word against the entries that match the words before it. */
-function correctWords(
-  entries: readonly IndexEntry[],
-  words: readonly string[],
-): string[] | undefined {
-  const correctedWords: string[] = [];
-  let candidates = entries;
+function correctWords(entries: readonly IndexEntry[], words: readonly string[]): Correction | null {
+  const correction: Correction = { words: [], entries };
   for (const word of words) {
-    const correctedWord = correctWord(candidates, word);
+    const correctedWord = correctWord(correction.entries, word);
     if (correctedWord === undefined) {
-      return undefined;
+      return null;
     }
-    correctedWords.push(correctedWord);
-    candidates = searchByName(candidates, correctedWord);
+    correction.words.push(correctedWord);
+    correction.entries = searchByName(correction.entries, correctedWord);
   }
-  return correctedWords;
+  return correction;
 }
 
 /**
@@ -60,18 +62,19 @@ export function suggestCorrection(index: RecipeIndex, query: SearchQuery): strin
   }
   const entries = filterEntries(index.entries, query.filters);
   const words = getNormalizedWords(query.text);
-  let correctedWords = correctWords(entries, words);
-  if (!correctedWords && words.length > 1) {
+  let correction = correctWords(entries, words);
+  if (!correction && words.length > 1) {
     // A misspelled first word can be valid in other names, as in "pine colada".
-    correctedWords = correctWords(entries, [...words].reverse())?.reverse();
+    correction = correctWords(entries, [...words].reverse());
+    correction?.words.reverse();
   }
-  const correctedText = correctedWords?.join(' ');
-  if (correctedText === undefined || correctedText === words.join(' ')) {
+  if (!correction) {
     return null;
   }
 
-  const [bestMatch, secondMatch] = searchByName(entries, correctedText);
-  if (!bestMatch) {
+  const correctedText = correction.words.join(' ');
+  const [bestMatch, secondMatch] = searchByName(correction.entries, correctedText);
+  if (!bestMatch || correctedText === words.join(' ')) {
     return null;
   }
   return bestMatch.nameKey === correctedText || !secondMatch

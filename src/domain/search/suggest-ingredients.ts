@@ -2,23 +2,16 @@ import { resolveIngredientId } from '@domain/ingredients/ingredient-catalog';
 import { findClosestText } from '@domain/text/find-closest-text';
 import { normalizeText } from '@domain/text/normalize-text';
 
-import type { IndexedIngredient } from './index-entry';
 import { searchByIngredients } from './ingredient-search';
 import { createIngredientTerms } from './ingredient-terms';
-import { getUseCount } from './ingredient-usage';
 import {
   listKnownIngredients,
   searchKnownIngredients,
   type KnownIngredient,
 } from './known-ingredients';
-import { memoizeByReference } from './memoize-by-reference';
 import { filterEntries } from './recipe-filters';
-import type { RecipeIndex } from './recipe-index';
+import { getUseCount, type RecipeIndex } from './recipe-index';
 import { isBlankText, type SearchQuery } from './search-query';
-
-const listIngredientsByUse = memoizeByReference((index: RecipeIndex) =>
-  sortByDescendingCount(listKnownIngredients(index), (id) => getUseCount(index, id)),
-);
 
 function sortByDescendingCount(
   ingredients: readonly KnownIngredient[],
@@ -38,7 +31,9 @@ export function completeIngredientName(
   index: RecipeIndex,
   text: string,
 ): readonly KnownIngredient[] {
-  const ingredients = listIngredientsByUse(index);
+  const ingredients = sortByDescendingCount(listKnownIngredients(index), (id) =>
+    getUseCount(index, id),
+  );
   const matches = searchKnownIngredients(index.catalog, ingredients, text);
   if (matches.length > 0) {
     return matches;
@@ -51,21 +46,20 @@ export function completeIngredientName(
 /** Returns the other required ingredients of the results of `query`, most frequent first. */
 function listCompanions(index: RecipeIndex, query: SearchQuery): KnownIngredient[] {
   const terms = createIngredientTerms(index.catalog, query);
-  const lineCounts = index.ingredients.map(() => 0);
-  const countLine = ({ ordinal }: IndexedIngredient): void => {
-    lineCounts[ordinal] = (lineCounts[ordinal] ?? 0) + 1;
-  };
-  for (const entry of filterEntries(searchByIngredients(index, terms), query.filters)) {
-    entry.requiredIngredients.forEach(countLine);
-  }
+  const results = filterEntries(searchByIngredients(index, terms), query.filters);
+  const isResult = new Array<boolean>(index.nextEntryOrdinal).fill(false);
+  results.forEach(({ ordinal }) => {
+    isResult[ordinal] = true;
+  });
 
   const countsById = new Map<string, number>();
-  for (const ingredient of index.ingredients) {
-    const lineCount = lineCounts[ingredient.ordinal] ?? 0;
+  index.ingredients.forEach((ingredient) => {
+    const entryOrdinals = index.requiredInvertedIndex[ingredient.ordinal] ?? [];
+    const lineCount = entryOrdinals.filter((ordinal) => isResult[ordinal]).length;
     if (lineCount > 0 && !terms.some((term) => term.matchesIngredient(ingredient))) {
       countsById.set(ingredient.id, (countsById.get(ingredient.id) ?? 0) + lineCount);
     }
-  }
+  });
   const companions = listKnownIngredients(index).filter(({ id }) => countsById.has(id));
   return sortByDescendingCount(companions, (id) => countsById.get(id) ?? 0);
 }

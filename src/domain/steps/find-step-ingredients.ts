@@ -1,9 +1,9 @@
 import {
   getAncestorIds,
-  resolveIngredientId,
+  resolveIngredientName,
   type IngredientCatalog,
 } from '@domain/ingredients/ingredient-catalog';
-import { getSingularWords, listShortenedForms } from '@domain/ingredients/ingredient-words';
+import { getShortestForm, getSingularWords } from '@domain/ingredients/ingredient-words';
 import type { IngredientLine } from '@domain/recipes/recipe';
 
 const MAX_PHRASE_WORD_COUNT = 4;
@@ -41,10 +41,9 @@ interface LineTerm extends Term {
 }
 
 function createTerm(name: string, catalog: IngredientCatalog): Term {
-  const id = resolveIngredientId(catalog, name);
-  const ingredient = catalog.ingredientsById.get(id);
+  const { words, ingredient, id } = resolveIngredientName(catalog, name);
   return {
-    text: listShortenedForms(getSingularWords(name)).at(-1)?.join(' ') ?? '',
+    text: getShortestForm(words),
     id,
     isInCatalog: ingredient !== undefined,
     ancestorIds: getAncestorIds(catalog, id),
