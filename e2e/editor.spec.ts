@@ -45,6 +45,19 @@ async function addPhotos(page: Page): Promise<void> {
   await expect(getByRole(page, 'button', 'Photo 2')).toBeVisible();
 }
 
+async function dragFirstIngredientDown(page: Page): Promise<void> {
+  await getByRole(page, 'button', 'Reorder ingredient 1').hover();
+  const target = await getByRole(page, 'button', 'Reorder ingredient 2').evaluate((handle) =>
+    handle.getBoundingClientRect(),
+  );
+  await page.mouse.down();
+  // The drag begins after a long press.
+  await page.waitForTimeout(1000);
+  await page.mouse.move(target.x + target.width / 2, target.y, { steps: 20 });
+  await page.waitForTimeout(200);
+  await page.mouse.up();
+}
+
 test.beforeEach(async ({ page }) => {
   await openTab(page, 'My Recipes');
   await pressButton(page, 'Create recipe');
@@ -94,21 +107,28 @@ test('the unit sheet changes the unit of its row', async ({ page }) => {
   await expect(getByRole(page, 'button', 'Ingredient 1 unit: tbsp')).toBeVisible();
 });
 
-test('dragging a handle reorders the ingredients', async ({ page }) => {
+test('repeated drags reorder the ingredients of a scrolled form', async ({ page }) => {
   await pasteIngredients(page);
-  const handle = getByRole(page, 'button', 'Reorder ingredient 1');
-  await handle.evaluate((element) => element.scrollIntoView({ block: 'start' }));
-  await page.mouse.wheel(0, -60);
+  await getByRole(page, 'heading', /^Ingredients/).evaluate((heading) => heading.scrollIntoView());
   await captureState(page, 'editor-rows');
-  const { x, y } = await handle.evaluate((element) => element.getBoundingClientRect());
+  const firstName = getByRole(page, 'textbox', 'Ingredient 1 name');
 
-  await page.mouse.move(x + 20, y + 20);
+  await dragFirstIngredientDown(page);
+  await expect(firstName).toHaveValue('Elderflower cordial');
+  await dragFirstIngredientDown(page);
+
+  await expect(firstName).toHaveValue('Gin');
+});
+
+test('a double tap in a sheet keeps the first choice', async ({ page }) => {
+  await pressButton(page, 'Category: Choose');
+
+  await chooseOption(page, 'Lemonades');
+  await page.waitForTimeout(80);
   await page.mouse.down();
-  await page.waitForTimeout(1000);
-  await page.mouse.move(x + 20, y + 200, { steps: 20 });
   await page.mouse.up();
 
-  await expect(getByRole(page, 'textbox', 'Ingredient 1 name')).toHaveValue('Elderflower cordial');
+  await expect(getByRole(page, 'button', 'Category: Lemonades')).toBeVisible();
 });
 
 test('a recipe with photos survives a reload', async ({ page }) => {

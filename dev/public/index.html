@@ -22,6 +22,17 @@
         visibility: hidden;
       }
 
+      /* On a phone, measureLayout ignores the scroll offset, which dragging a row relies on. */
+      div[data-testid='reorderable-list'] {
+        position: static;
+        transform: none;
+      }
+
+      /* A browser would otherwise cancel a touch drag in favor of scrolling. */
+      [aria-label^='Reorder '] {
+        touch-action: none !important;
+      }
+
       /* A multiline input grows with its text on a phone. */
       textarea {
         field-sizing: content;

@@ -2,7 +2,7 @@ import type { AppContext } from '@application/app-context';
 import {
   addShoppingItems,
   moveBoughtItemsToPantry,
-  removeShoppingItem,
+  removeShoppingItems,
   setItemBought,
   type ShoppingList,
 } from '@domain/shopping/shopping-list';
@@ -13,9 +13,12 @@ export function addToShoppingList(app: AppContext, items: ShoppingList): Promise
   }));
 }
 
-export function removeFromShoppingList(app: AppContext, ingredientId: string): Promise<void> {
+export function removeFromShoppingList(app: AppContext, items: ShoppingList): Promise<void> {
   return app.commitChange(({ shoppingList }) => ({
-    shoppingList: removeShoppingItem(shoppingList, ingredientId),
+    shoppingList: removeShoppingItems(
+      shoppingList,
+      items.map((item) => item.ingredientId),
+    ),
   }));
 }
 

@@ -1,5 +1,5 @@
 import type { PersonalRecipe } from '@domain/recipes/recipe';
-import { sortByName } from '@domain/user-data/sort-by-name';
+import { sortByName } from '@domain/text/sort-by-name';
 
 import type { Collection } from './collection';
 

@@ -59,3 +59,15 @@ test('leaves ice and what the pantry satisfies out of the items to buy', () => {
     { name: 'mint' },
   ]);
 });
+
+test.each([
+  ['Mint', 'Sprigs, plus more to garnish', ['72 sprigs']],
+  ['Mint leaves', '', ['72 leaves']],
+  ['Lime', '', []],
+])('says what a count of %s with the note %j counts', (name, note, expectedNotes) => {
+  const recipe = buildRecipeContent({ ingredients: [{ ...buildLine(name, 6, 'piece'), note }] });
+
+  const [item] = createRecipeShoppingItems(SEARCH_CATALOG, recipe, 12);
+
+  expect(item?.notes).toEqual(expectedNotes);
+});

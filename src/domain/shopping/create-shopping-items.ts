@@ -16,6 +16,17 @@ const CUT_IN_NAME = /\b(slice|wedge|wheel|twist|peel)s?$/i;
 const CUT_IN_NOTE =
   /^((long|wide|thin),? )*(slice|wedge|wheel|twist|peel|strip)s?($|,| (of|to|for) )/i;
 
+const HERB_PART = /\b(sprig|leaf|leaves)s?\b/i;
+
+/** Returns a note such as "72 sprigs" for a counted herb, whose bare count would be unclear. */
+function listHerbNotes({ name, amount, unit, note }: IngredientLine): string[] {
+  const herbPart = HERB_PART.exec(`${name} ${note}`)?.[1]?.toLowerCase();
+  if (unit !== 'piece' || amount === null || amount <= 1 || herbPart === undefined) {
+    return [];
+  }
+  return [`${Math.ceil(amount)} ${herbPart === 'sprig' ? 'sprigs' : 'leaves'}`];
+}
+
 function listQuantities({ name, amount, unit, note }: IngredientLine): Quantity[] {
   if (amount === null || amount === 0 || unit === 'to_taste') {
     return [];
@@ -50,6 +61,7 @@ export function createRecipeShoppingItems(
       ...createShoppingItem(catalog, { ...line, amount }),
       name: findIngredient(catalog, line.name)?.name ?? line.name,
       recipeNames: [recipe.name],
+      notes: listHerbNotes({ ...line, amount }),
     };
   });
   return addShoppingItems([], items);

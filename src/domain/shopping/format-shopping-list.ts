@@ -5,11 +5,11 @@ import {
 import type { IngredientCatalog } from '@domain/ingredients/ingredient-catalog';
 import type { UnitSystem } from '@domain/measurements/unit';
 import { capitalize } from '@domain/text/capitalize';
-import { sortByName } from '@domain/user-data/sort-by-name';
+import { sortByName } from '@domain/text/sort-by-name';
 
 import type { ShoppingItem } from './shopping-item';
 import type { ShoppingList } from './shopping-list';
-import { formatShoppingQuantities } from './shopping-quantities';
+import { formatShoppingEquivalent, formatShoppingQuantities } from './shopping-quantities';
 
 /** Groups `list` by category, A-Z within each, so that `isBought` never affects the order. */
 export function groupShoppingItems(
@@ -19,9 +19,19 @@ export function groupShoppingItems(
   return groupByIngredientCategory(catalog, sortByName(list));
 }
 
-function formatItemLine({ name, quantities, notes }: ShoppingItem, unitSystem: UnitSystem): string {
+function formatItemLine(
+  catalog: IngredientCatalog,
+  { ingredientId, name, quantities, notes }: ShoppingItem,
+  unitSystem: UnitSystem,
+): string {
   const quantityText = formatShoppingQuantities(quantities, unitSystem);
-  const noteText = notes.length === 0 ? '' : ` (${notes.join(', ')})`;
+  const equivalent = formatShoppingEquivalent(
+    quantities,
+    unitSystem,
+    catalog.ingredientsById.get(ingredientId),
+  );
+  const remarks = equivalent === null ? notes : [equivalent, ...notes];
+  const noteText = remarks.length === 0 ? '' : ` (${remarks.join(', ')})`;
   return `- ${capitalize(name)}${quantityText === '' ? '' : `: ${quantityText}`}${noteText}`;
 }
 
@@ -33,7 +43,7 @@ export function formatShoppingList(
 ): string {
   const itemsToBuy = list.filter((item) => !item.isBought);
   const sections = groupShoppingItems(catalog, itemsToBuy).map(({ label, items }) =>
-    [label, ...items.map((item) => formatItemLine(item, unitSystem))].join('\n'),
+    [label, ...items.map((item) => formatItemLine(catalog, item, unitSystem))].join('\n'),
   );
   return ['Shopping list', ...sections].join('\n\n');
 }

@@ -10,7 +10,7 @@ export const shoppingItemSchema = z.object({
   /** One entry per group of convertible units. Empty when the item has no amount. */
   quantities: z.array(z.object({ amount: z.number().positive(), unit: unitSchema })),
   recipeNames: z.array(z.string()),
-  /** Typed entries that `quantities` cannot express, such as "2 bottles gin". */
+  /** What `quantities` cannot express, such as "2 bottles gin" or "6 sprigs". */
   notes: z.array(z.string()).default([]),
   isBought: z.boolean(),
 });

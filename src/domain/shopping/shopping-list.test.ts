@@ -8,7 +8,7 @@ import type { ShoppingItem } from './shopping-item';
 import {
   addShoppingItems,
   moveBoughtItemsToPantry,
-  removeShoppingItem,
+  removeShoppingItems,
   setItemBought,
 } from './shopping-list';
 
@@ -45,13 +45,13 @@ test('marks only the given item as bought', () => {
 });
 
 test('removes only the given item', () => {
-  expect(removeShoppingItem([lemon, limes], 'lime')).toEqual([lemon]);
+  expect(removeShoppingItems([lemon, limes], ['lime'])).toEqual([lemon]);
 });
 
 test('restores a removed item to its display position', () => {
   const list = [lemon, limes];
 
-  const restoredList = addShoppingItems(removeShoppingItem(list, 'lemon'), [lemon]);
+  const restoredList = addShoppingItems(removeShoppingItems(list, ['lemon']), [lemon]);
 
   expect(groupShoppingItems(SEARCH_CATALOG, restoredList)).toMatchObject([{ items: list }]);
 });

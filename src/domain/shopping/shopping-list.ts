@@ -31,8 +31,11 @@ export function addShoppingItems(list: ShoppingList, items: ShoppingList): Shopp
   return [...itemsById.values()];
 }
 
-export function removeShoppingItem(list: ShoppingList, ingredientId: string): ShoppingItem[] {
-  return list.filter((item) => item.ingredientId !== ingredientId);
+export function removeShoppingItems(
+  list: ShoppingList,
+  ingredientIds: readonly string[],
+): ShoppingItem[] {
+  return list.filter((item) => !ingredientIds.includes(item.ingredientId));
 }
 
 export function setItemBought(

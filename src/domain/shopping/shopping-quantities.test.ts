@@ -1,6 +1,12 @@
+import type { Quantity } from '@domain/measurements/format-quantity';
 import type { Unit } from '@domain/measurements/unit';
+import { buildIngredient } from '@test/builders';
 
-import { addQuantity, formatShoppingQuantities } from './shopping-quantities';
+import {
+  addQuantity,
+  formatShoppingEquivalent,
+  formatShoppingQuantities,
+} from './shopping-quantities';
 
 test.each<[number, Unit, number, Unit, string]>([
   [30, 'ml', 15, 'ml', '45 ml'],
@@ -22,4 +28,33 @@ test.each<[number, Unit, number, Unit, string]>([
 
 test('does not round a floating-point error up to another piece', () => {
   expect(formatShoppingQuantities([{ amount: (0.1 + 0.2) * 10, unit: 'piece' }], 'us')).toBe('3');
+});
+
+describe('formatShoppingEquivalent', () => {
+  const orange = buildIngredient('orange', {
+    gramsPerPiece: 130,
+    pieceNames: ['orange', 'oranges'],
+  });
+
+  test.each<[Quantity[], string | null]>([
+    [[{ amount: 1, unit: 'slice' }], 'about 1 orange'],
+    [[{ amount: 300, unit: 'g' }], 'about 3 oranges'],
+    [
+      [
+        { amount: 2, unit: 'piece' },
+        { amount: 12, unit: 'slice' },
+      ],
+      'about 4 oranges',
+    ],
+    [[{ amount: 2, unit: 'piece' }], null],
+    [[{ amount: 1, unit: 'cup' }], null],
+  ])('counts %j of oranges as %j', (quantities, expectedText) => {
+    expect(formatShoppingEquivalent(quantities, 'metric', orange)).toBe(expectedText);
+  });
+
+  test('gives cups for a large volume in US units', () => {
+    expect(formatShoppingEquivalent([{ amount: 2160, unit: 'ml' }], 'us', undefined)).toBe(
+      'about 9 cups',
+    );
+  });
 });

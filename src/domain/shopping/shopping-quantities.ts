@@ -1,13 +1,17 @@
+import type { Ingredient } from '@domain/ingredients/ingredient';
+import { formatEquivalent } from '@domain/measurements/format-equivalent';
 import { formatQuantity, type Quantity } from '@domain/measurements/format-quantity';
 import {
   isVolumeUnit,
   MILLILITERS_PER_UNIT,
+  type Unit,
   type UnitSystem,
   type VolumeUnit,
 } from '@domain/measurements/unit';
 
 /** Keeps a sum of thirds that exceeds an integer by a rounding error from counting one more. */
 const COUNT_TOLERANCE = 1e-9;
+const SLICES_PER_PIECE = 6;
 
 /** Returns ml if either unit is metric, and the larger unit otherwise. */
 function getCommonUnit(a: VolumeUnit, b: VolumeUnit): VolumeUnit {
@@ -45,7 +49,7 @@ export function addQuantity(quantities: readonly Quantity[], addedQuantity: Quan
 
 /** Counts are stored unrounded, so that two half limes add up to one lime. */
 function roundUpCount({ amount, unit }: Quantity): Quantity {
-  const isCount = unit === 'piece' || unit === 'slice';
+  const isCount = unit === 'piece' || unit === 'slice' || unit === 'g';
   return { amount: isCount ? Math.max(1, Math.ceil(amount - COUNT_TOLERANCE)) : amount, unit };
 }
 
@@ -57,4 +61,35 @@ export function formatShoppingQuantities(
   return quantities
     .map((quantity) => formatQuantity(roundUpCount(quantity), unitSystem))
     .join(' + ');
+}
+
+/** Returns the number of whole pieces that supply `quantity`, or NaN for a volume. */
+function convertToPieces({ amount, unit }: Quantity, gramsPerPiece: number): number {
+  const amountsPerPiece: Partial<Record<Unit, number>> = {
+    piece: 1,
+    slice: SLICES_PER_PIECE,
+    g: gramsPerPiece,
+  };
+  return amount / (amountsPerPiece[unit] ?? NaN);
+}
+
+/** Returns what to buy for `quantities`, such as "about 4 oranges", or null if that adds nothing. */
+export function formatShoppingEquivalent(
+  quantities: readonly Quantity[],
+  unitSystem: UnitSystem,
+  ingredient: Ingredient | undefined,
+): string | null {
+  const { gramsPerPiece, pieceNames } = ingredient ?? {};
+  if (gramsPerPiece && pieceNames && quantities.some(({ unit }) => unit !== 'piece')) {
+    const exactCount = quantities.reduce(
+      (sum, quantity) => sum + convertToPieces(quantity, gramsPerPiece),
+      0,
+    );
+    const { amount: count } = roundUpCount({ amount: exactCount, unit: 'piece' });
+    return Number.isNaN(count) ? null : `about ${count} ${pieceNames[count === 1 ? 0 : 1]}`;
+  }
+  const [quantity] = quantities;
+  const equivalent =
+    quantity && quantities.length === 1 ? formatEquivalent(quantity, unitSystem, ingredient) : null;
+  return equivalent === null ? null : `about ${equivalent}`;
 }

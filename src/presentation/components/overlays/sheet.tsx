@@ -5,9 +5,10 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStore, useStore, type StoreApi } from 'zustand';
 
 import { IconButton } from '@presentation/components/base/icon-button';
 import { Text } from '@presentation/components/base/text';
@@ -46,6 +47,34 @@ interface SheetProps {
   children: ReactNode;
 }
 
+interface SheetContentProps extends SheetProps {
+  /** A store instead of a boolean, because the portal stops passing props when Sheet unmounts. */
+  isClosingStore: StoreApi<boolean>;
+}
+
+function SheetContent({ title, isClosingStore, onClose, children }: SheetContentProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isClosing = useStore(isClosingStore);
+  return (
+    <View
+      collapsable={false}
+      // The closing animation moves another row under the second tap of a double tap.
+      pointerEvents={isClosing ? 'none' : 'auto'}
+      onAccessibilityEscape={onClose}
+      style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+    >
+      <View style={styles.header}>
+        <Text role="heading" variant="subtitle" numberOfLines={2} style={styles.title}>
+          {title}
+        </Text>
+        <IconButton icon="close" label="Close" onPress={onClose} />
+      </View>
+      {children}
+    </View>
+  );
+}
+
 /** A bottom sheet that is open for as long as it is mounted. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const styles = useStyles();
@@ -53,14 +82,18 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const { height } = useWindowDimensions();
   const { pageMargin } = usePageLayout();
   const modalRef = useRef<BottomSheetModal>(null);
+  const [isClosingStore] = useState(() => createStore(() => false));
 
   useOverlay(onClose);
   useAnnouncement(title);
   useEffect(() => {
     const modal = modalRef.current;
     modal?.present();
-    return () => modal?.dismiss();
-  }, []);
+    return () => {
+      isClosingStore.setState(true);
+      modal?.dismiss();
+    };
+  }, [isClosingStore]);
 
   function handleDismiss(): void {
     // onDismiss also fires after the closing animation that follows an unmount.
@@ -84,19 +117,9 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
       style={{ marginHorizontal: pageMargin - SPACING.lg }}
     >
       <BottomSheetScrollView>
-        <View
-          collapsable={false}
-          onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
-        >
-          <View style={styles.header}>
-            <Text role="heading" variant="subtitle" numberOfLines={2} style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon="close" label="Close" onPress={onClose} />
-          </View>
+        <SheetContent title={title} isClosingStore={isClosingStore} onClose={onClose}>
           {children}
-        </View>
+        </SheetContent>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );

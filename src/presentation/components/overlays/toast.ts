@@ -4,7 +4,7 @@ import Toast from 'react-native-toast-message';
 import { describeSaveError } from '@presentation/error-messages';
 
 const SHORT_VISIBILITY_MS = 3000;
-const LONG_VISIBILITY_MS = 7000;
+const LONG_VISIBILITY_MS = 5000;
 
 export interface ToastContent {
   title: string;
@@ -31,4 +31,8 @@ export function showErrorToast(content: ToastContent): void {
 
 export function showSaveError(error: unknown): void {
   showErrorToast(describeSaveError(error));
+}
+
+export function hideToast(): void {
+  Toast.hide();
 }

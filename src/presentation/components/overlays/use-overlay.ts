@@ -7,7 +7,8 @@ import {
   type SetStateAction,
 } from 'react';
 import { BackHandler, Keyboard, Platform } from 'react-native';
-import Toast from 'react-native-toast-message';
+
+import { hideToast } from './toast';
 
 export const SetOverlayCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
 
@@ -22,7 +23,7 @@ export function useOverlay(onClose: () => void): void {
   useEffect(() => {
     // The keyboard and a toast would cover the overlay's controls.
     Keyboard.dismiss();
-    Toast.hide();
+    hideToast();
     setOverlayCount?.((count) => count + 1);
     return () => setOverlayCount?.((count) => count - 1);
   }, [setOverlayCount]);

@@ -11,9 +11,9 @@ import { useApp, useAppState } from '@presentation/hooks/use-app';
 function describeDraft(draft: EditorDraft, isCopy: boolean): string {
   const name = draft.values.name.trim();
   const subject = name === '' ? 'a recipe' : `“${name}”`;
-  const message = `You were working on ${subject} when Brimful closed.`;
+  const message = `You were working on ${subject} when Brimful closed. Finish or discard it before you edit another.`;
   return isCopy
-    ? `${message} The original has since changed or gone, so this will be saved as a copy.`
+    ? `${message} The original has since changed or gone, so it will be saved as a copy.`
     : message;
 }
 
@@ -45,7 +45,7 @@ export function DraftDialog({
       <Button label="Continue editing" onPress={onContinue} />
       <Button
         label="Discard draft"
-        variant="secondary"
+        variant="destructive"
         onPress={() => saveEditorDraft(app, null).then(onDiscarded, showSaveError)}
       />
       <Button label="Not now" variant="plain" onPress={onClose} />

@@ -2,7 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { ShoppingItem } from '@domain/shopping/shopping-item';
-import { formatShoppingQuantities } from '@domain/shopping/shopping-quantities';
+import {
+  formatShoppingEquivalent,
+  formatShoppingQuantities,
+} from '@domain/shopping/shopping-quantities';
 import { capitalize } from '@domain/text/capitalize';
 import { CheckboxRow } from '@presentation/components/base/checkbox-row';
 import { Text } from '@presentation/components/base/text';
@@ -25,12 +28,16 @@ export function ShoppingItemCheckbox({
   style,
 }: ShoppingItemCheckboxProps): ReactNode {
   const unitSystem = useAppState((state) => state.settings.units);
+  const ingredient = useAppState((state) =>
+    state.recipeIndex.catalog.ingredientsById.get(item.ingredientId),
+  );
   const name = capitalize(item.name);
   const quantityText = formatShoppingQuantities(item.quantities, unitSystem);
+  const equivalent = formatShoppingEquivalent(item.quantities, unitSystem, ingredient);
   const color = item.isBought ? 'textSecondary' : 'text';
   return (
     <CheckboxRow
-      label={quantityText === '' ? name : `${name}, ${quantityText}`}
+      label={[name, quantityText, equivalent].filter(Boolean).join(', ')}
       isChecked={isChecked}
       onPress={() => onChange(!isChecked)}
       style={style}
@@ -46,9 +53,16 @@ export function ShoppingItemCheckbox({
             </Text>
           )}
         </View>
-        <Text variant="amount" color={color} style={styles.quantity}>
-          {quantityText}
-        </Text>
+        <View style={styles.quantityColumn}>
+          <Text variant="amount" color={color} style={styles.quantity}>
+            {quantityText}
+          </Text>
+          {equivalent !== null && (
+            <Text variant="caption" color="textSecondary" style={styles.quantity}>
+              {equivalent}
+            </Text>
+          )}
+        </View>
       </View>
     </CheckboxRow>
   );
@@ -58,5 +72,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   nameColumn: { flex: 1 },
   boughtName: { textDecorationLine: 'line-through' },
-  quantity: { maxWidth: '45%', textAlign: 'right' },
+  quantityColumn: { maxWidth: '55%' },
+  quantity: { textAlign: 'right' },
 });

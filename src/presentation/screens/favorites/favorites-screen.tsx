@@ -13,6 +13,7 @@ import { PageList } from '@presentation/components/layout/page-list';
 import { Screen } from '@presentation/components/layout/screen';
 import { showSaveError, showToast } from '@presentation/components/overlays/toast';
 import { useApp, useAppState } from '@presentation/hooks/use-app';
+import { useThrottledAction } from '@presentation/hooks/use-throttled-action';
 
 import { AnimatedCell, ShouldAnimateCellsContext } from './animated-cell';
 import { FavoriteRow } from './favorite-row';
@@ -32,14 +33,14 @@ export function FavoritesScreen(): ReactNode {
     setFavorite(app, recipeId, favorite).catch(showSaveError);
   }
 
-  function removeFavorite(favorite: Favorite, recipe: Recipe): void {
+  const removeFavorite = useThrottledAction((favorite: Favorite, recipe: Recipe) => {
     changeFavorite(recipe.id, null);
     showToast({
       title: `Removed ${recipe.name}`,
       // The original addedAt restores the row's position.
       action: { label: 'Undo', onPress: () => changeFavorite(recipe.id, favorite) },
     });
-  }
+  });
 
   return (
     <Screen>

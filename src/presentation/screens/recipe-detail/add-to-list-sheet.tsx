@@ -10,6 +10,7 @@ import { setMembership } from '@domain/user-data/set-membership';
 import { Button } from '@presentation/components/base/button';
 import { CardList } from '@presentation/components/base/card';
 import { Text } from '@presentation/components/base/text';
+import { FieldMessage } from '@presentation/components/form/field';
 import { Sheet } from '@presentation/components/overlays/sheet';
 import { showSaveError, showToast } from '@presentation/components/overlays/toast';
 import { ShoppingItemCheckbox } from '@presentation/components/shopping/shopping-item-checkbox';
@@ -27,6 +28,9 @@ export function AddToListSheet({ recipe, servings, onClose }: AddToListSheetProp
   const navigation = useNavigation();
   const catalog = useAppState((state) => state.recipeIndex.catalog);
   const pantry = useAppState((state) => state.pantry);
+  const isAlreadyListed = useAppState((state) =>
+    state.shoppingList.some((item) => !item.isBought && item.recipeNames.includes(recipe.name)),
+  );
   const items = createRecipeShoppingItems(catalog, recipe, servings);
   const missingIds = listItemsToBuy(catalog, items, pantry).map((item) => item.ingredientId);
   const [selectedIds, setSelectedIds] = useState(missingIds);
@@ -54,6 +58,12 @@ export function AddToListSheet({ recipe, servings, onClose }: AddToListSheetProp
       <Text color="textSecondary">
         For {formatCount(servings, 'serving')}. Tick what you need to buy.
       </Text>
+      {isAlreadyListed && (
+        <FieldMessage
+          severity="warning"
+          message="This drink is already on your list. Adding it again adds more."
+        />
+      )}
       <CardList>
         {items.map((item) => (
           <ShoppingItemCheckbox

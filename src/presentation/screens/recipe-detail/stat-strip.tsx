@@ -47,7 +47,11 @@ export function StatStrip({ recipe, strengthPercent }: StatStripProps): ReactNod
         caption="Prep"
       />
       <View style={styles.divider} />
-      <Stat icon="wine-outline" value={recipe.glass.trim() || 'Any'} caption="Glass" />
+      <Stat
+        icon="wine-outline"
+        value={recipe.glass.trim().replace(/ glass$/i, '') || 'Any'}
+        caption="Glass"
+      />
       <View style={styles.divider} />
       <Stat
         icon="water-outline"

@@ -17,13 +17,16 @@ interface NoResultsProps {
   onQueryChange: (changes: Partial<SearchQuery>) => void;
 }
 
-function getAdvice({ mode }: SearchQuery, unfilteredCount: number): string {
+function getAdvice({ mode, chips }: SearchQuery, unfilteredCount: number): string {
   if (unfilteredCount > 0) {
     return `Your filters hide ${formatCount(unfilteredCount, 'drink')}.`;
   }
-  return mode === 'name'
-    ? 'Check the spelling, or add it yourself.'
-    : 'Remove an ingredient, or invent a drink.';
+  if (mode === 'name') {
+    return 'Check the spelling, or add it yourself.';
+  }
+  return chips.length > 1
+    ? 'Remove an ingredient, or invent a drink.'
+    : 'Check the spelling, and put commas between ingredients.';
 }
 
 export function NoResults({ query, unfilteredCount, onQueryChange }: NoResultsProps): ReactNode {

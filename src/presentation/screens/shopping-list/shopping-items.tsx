@@ -1,11 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  addToShoppingList,
-  markItemBought,
-  removeFromShoppingList,
-} from '@application/shopping/shopping-workflows';
+import { markItemBought } from '@application/shopping/shopping-workflows';
 import { groupShoppingItems } from '@domain/shopping/format-shopping-list';
 import type { ShoppingItem } from '@domain/shopping/shopping-item';
 import type { ShoppingList } from '@domain/shopping/shopping-list';
@@ -13,20 +9,20 @@ import { CardSegment } from '@presentation/components/base/card';
 import { IconButton } from '@presentation/components/base/icon-button';
 import { SectionHeader } from '@presentation/components/base/section-header';
 import { PageList } from '@presentation/components/layout/page-list';
-import { showSaveError, showToast } from '@presentation/components/overlays/toast';
+import { showSaveError } from '@presentation/components/overlays/toast';
 import { ShoppingItemCheckbox } from '@presentation/components/shopping/shopping-item-checkbox';
 import { useApp, useAppState } from '@presentation/hooks/use-app';
 
-function ShoppingItemRow({ item }: { item: ShoppingItem }): ReactNode {
+import { useRemoveItems } from './use-remove-items';
+
+function ShoppingItemRow({
+  item,
+  onRemove,
+}: {
+  item: ShoppingItem;
+  onRemove: () => void;
+}): ReactNode {
   const app = useApp();
-
-  function showUndoToast(): void {
-    showToast({
-      title: `Removed ${item.name}`,
-      action: { label: 'Undo', onPress: () => addToShoppingList(app, [item]).catch(showSaveError) },
-    });
-  }
-
   return (
     <View style={styles.row}>
       <ShoppingItemCheckbox
@@ -38,20 +34,14 @@ function ShoppingItemRow({ item }: { item: ShoppingItem }): ReactNode {
         }
         style={styles.checkbox}
       />
-      <IconButton
-        icon="close"
-        label={`Remove ${item.name}`}
-        variant="plain"
-        onPress={() =>
-          removeFromShoppingList(app, item.ingredientId).then(showUndoToast, showSaveError)
-        }
-      />
+      <IconButton icon="close" label={`Remove ${item.name}`} variant="plain" onPress={onRemove} />
     </View>
   );
 }
 
 export function ShoppingItems({ shoppingList }: { shoppingList: ShoppingList }): ReactNode {
   const catalog = useAppState((state) => state.recipeIndex.catalog);
+  const removeItems = useRemoveItems();
   const rows = groupShoppingItems(catalog, shoppingList).flatMap((group) =>
     group.items.map((item) => ({ group, item })),
   );
@@ -63,7 +53,10 @@ export function ShoppingItems({ shoppingList }: { shoppingList: ShoppingList }):
         <>
           {item === group.items[0] && <SectionHeader title={group.label} />}
           <CardSegment isFirst={item === group.items[0]} isLast={item === group.items.at(-1)}>
-            <ShoppingItemRow item={item} />
+            <ShoppingItemRow
+              item={item}
+              onRemove={() => removeItems([item], `Removed ${item.name}`)}
+            />
           </CardSegment>
         </>
       )}

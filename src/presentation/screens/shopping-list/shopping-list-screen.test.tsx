@@ -152,3 +152,33 @@ test('the items that are still to buy are shared as text', async () => {
 
   expect(shareService.sharedTexts).toEqual(['Shopping list\n\nFruit and vegetables\n- Limes: 6']);
 });
+
+describe('Clear list', () => {
+  test('removes every item', async () => {
+    await renderTypedList('milk, gin');
+
+    await pressButton('Clear list');
+
+    expect(listItemLabels()).toEqual([]);
+  });
+
+  test('is reversed by Undo', async () => {
+    await renderTypedList('milk, gin');
+    await pressButton('Clear list');
+
+    await pressButton('Undo');
+
+    expect(listItemLabels()).toEqual(['Milk', 'Gin']);
+  });
+});
+
+test('warns before a listed recipe is added again', async () => {
+  await renderRecipeDetail(gimlet, {
+    library,
+    shoppingList: createRecipeShoppingItems(TEST_CATALOG, gimlet, 1),
+  });
+
+  await pressButton('Add to list, Ingredients');
+
+  expect(await screen.findByText(/already on your list/)).toBeOnTheScreen();
+});

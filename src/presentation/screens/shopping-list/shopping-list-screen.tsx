@@ -18,10 +18,12 @@ import type { ScreenProps } from '@presentation/navigation/routes';
 
 import { AddItemField } from './add-item-field';
 import { ShoppingItems } from './shopping-items';
+import { useRemoveItems } from './use-remove-items';
 
 export function ShoppingListScreen({ navigation }: ScreenProps<'ShoppingList'>): ReactNode {
   const app = useApp();
   const shoppingList = useAppState((state) => state.shoppingList);
+  const removeItems = useRemoveItems();
   const boughtCount = shoppingList.filter((item) => item.isBought).length;
   const boughtText = formatCount(boughtCount, 'item');
 
@@ -44,6 +46,13 @@ export function ShoppingListScreen({ navigation }: ScreenProps<'ShoppingList'>):
       <StackHeader title="Shopping list">
         {boughtCount < shoppingList.length && (
           <IconButton icon="share-outline" label="Share list" onPress={shareList} />
+        )}
+        {shoppingList.length > 0 && (
+          <IconButton
+            icon="trash-outline"
+            label="Clear list"
+            onPress={() => removeItems(shoppingList, 'List cleared')}
+          />
         )}
       </StackHeader>
       <AddItemField />

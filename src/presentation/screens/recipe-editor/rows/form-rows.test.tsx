@@ -127,3 +127,21 @@ describe('"Paste a list"', () => {
     expect(screen.queryByText('Add at least one step.')).not.toBeOnTheScreen();
   });
 });
+
+test('Undo returns a removed row to its index', async () => {
+  await renderEditor(recipe);
+  await pressButton('Remove ingredient 2');
+
+  await pressButton('Undo');
+
+  expect(listInputValues(NAME_LABEL)).toEqual(['Juice', 'Honey', 'Mint']);
+});
+
+test('a double tap on a remove button removes one row', async () => {
+  await renderEditor(recipe);
+
+  await act(async () => fireEvent.press(screen.getByLabelText('Remove ingredient 1')));
+  await pressButton('Remove ingredient 1');
+
+  expect(listInputValues(NAME_LABEL)).toEqual(['Honey', 'Mint']);
+});

@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { usePagePadding } from '@presentation/components/layout/use-page-padding';
 
+import { useDragAutoscroll } from './use-drag-autoscroll';
 import { useFocusTracker } from '../focus/focus-tracker';
 
 /** Scrolling takes priority over the drag gesture, except while a row is being dragged. */
@@ -41,6 +42,7 @@ export function ReorderableList({ items, header, footer }: ReorderableListProps)
   const scrollOffsetRef = useRef(0);
   const [isDragging, setIsDragging] = useState(false);
   const [remountCount, setRemountCount] = useState(0);
+  const registerDragValues = useDragAutoscroll(listRef, isDragging);
 
   function scrollBy(distance: number): void {
     listRef.current?.scrollToOffset({
@@ -68,6 +70,7 @@ export function ReorderableList({ items, header, footer }: ReorderableListProps)
     >
       <DraggableFlatList
         ref={listRef}
+        testID="reorderable-list"
         data={items.map((item) => ({ ...item, key: `${item.key}:${remountCount}` }))}
         keyExtractor={(item) => item.key}
         renderItem={({ item, drag, isActive }) =>
@@ -78,6 +81,9 @@ export function ReorderableList({ items, header, footer }: ReorderableListProps)
         // Every row stays mounted, so that Return and Save can reach any input.
         initialNumToRender={items.length}
         activationDistance={ACTIVATION_DISTANCES[isDragging ? 'dragging' : 'idle']}
+        // A negative threshold disables the library's autoscroll.
+        autoscrollThreshold={-1}
+        onAnimValInit={registerDragValues}
         keyboardShouldPersistTaps="handled"
         onDragBegin={() => setIsDragging(true)}
         onDragEnd={handleDragEnd}

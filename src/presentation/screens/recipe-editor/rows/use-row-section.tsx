@@ -1,7 +1,9 @@
-import { useState, type ComponentType } from 'react';
+import { useEffect, useState, type ComponentType } from 'react';
 import { useFieldArray } from 'react-hook-form';
 
 import type { RecipeFormValues } from '@domain/editor/editor-draft';
+import { hideToast, showToast } from '@presentation/components/overlays/toast';
+import { useThrottledAction } from '@presentation/hooks/use-throttled-action';
 
 import { useFocusTracker } from '../focus/focus-tracker';
 import { useRecipeForm, type SectionName, type TextFieldName } from '../use-recipe-form';
@@ -30,9 +32,9 @@ export function useRowSection({
   RowComponent,
   getFirstInputName,
 }: RowSectionOptions): RowSection {
-  const { control, setFocus } = useRecipeForm();
+  const { control, getValues, setFocus } = useRecipeForm();
   const focusTracker = useFocusTracker();
-  const { fields, append, move, remove, replace } = useFieldArray({ control, name });
+  const { fields, append, insert, move, remove, replace } = useFieldArray({ control, name });
   const [appendedRowIndex, setAppendedRowIndex] = useState<number | null>(null);
 
   function appendRow(): void {
@@ -53,10 +55,23 @@ export function useRowSection({
     return targetIndex - rowIndex;
   }
 
-  function removeRow(rowIndex: number): void {
+  function restoreRow(rowIndex: number, row: Row): void {
+    clearFocus();
+    insert(rowIndex, row, { shouldFocus: false });
+  }
+
+  const removeRow = useThrottledAction((rowIndex: number) => {
+    const row = getValues(`${name}.${rowIndex}`);
     clearFocus();
     remove(rowIndex);
-  }
+    showToast({
+      title: 'Row removed',
+      action: { label: 'Undo', onPress: () => restoreRow(rowIndex, row) },
+    });
+  });
+
+  // Undo has no effect once the editor is closed.
+  useEffect(() => hideToast, []);
 
   function replaceRows(rows: Row[]): void {
     clearFocus();

@@ -1,5 +1,5 @@
-import { compareText } from '@domain/text/compare-text';
-import { normalizeText } from '@domain/text/normalize-text';
+import { compareText } from './compare-text';
+import { normalizeText } from './normalize-text';
 
 /** Returns a copy of `items`, A-Z, ignoring case and accents. */
 export function sortByName<Item extends { name: string }>(items: readonly Item[]): Item[] {
