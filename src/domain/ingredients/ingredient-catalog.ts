@@ -25,11 +25,20 @@ const MAX_MENTION_WORD_COUNT = 4;
 
 const NAME_WITH_QUALIFIER = /^([^,(]+)([,(])(.+)$/;
 
+/** The results of `getSingularWords`, `findIngredient` and `resolveIngredientId` for one name. */
+interface ResolvedName {
+  words: readonly string[];
+  ingredient: Ingredient | undefined;
+  id: string;
+}
+
 export interface IngredientCatalog {
   ingredients: readonly Ingredient[];
   ingredientsById: ReadonlyMap<string, Ingredient>;
   /** Keyed by `getLookupKey` of every name and alias. */
   ingredientsByLookupKey: ReadonlyMap<string, Ingredient>;
+  /** Keyed by every name in lowercase, which is how most ingredient lines spell it. */
+  resolvedNames: ReadonlyMap<string, ResolvedName>;
   childrenByParentId: ReadonlyMap<string, readonly Ingredient[]>;
   waterAndIceIds: readonly string[];
 }
@@ -39,15 +48,23 @@ function getLookupKey(words: readonly string[]): string {
   return words.join('');
 }
 
-function indexByLookupKey(ingredients: readonly Ingredient[]): Map<string, Ingredient> {
+function indexNames(
+  ingredients: readonly Ingredient[],
+): Pick<IngredientCatalog, 'ingredientsByLookupKey' | 'resolvedNames'> {
   const ingredientsByLookupKey = new Map<string, Ingredient>();
-  const addName = (name: string, ingredient: Ingredient): void => {
-    ingredientsByLookupKey.set(getLookupKey(getSingularWords(name)), ingredient);
-  };
-  ingredients.forEach((item) => item.aliases.forEach((alias) => addName(alias, item)));
+  const resolvedNames = new Map<string, ResolvedName>();
+  ingredients.forEach((ingredient) => {
+    ingredient.aliases.forEach((alias) => {
+      ingredientsByLookupKey.set(getLookupKey(getSingularWords(alias)), ingredient);
+    });
+  });
   // Names are added last, so that a name takes precedence over another ingredient's alias.
-  ingredients.forEach((item) => addName(item.name, item));
-  return ingredientsByLookupKey;
+  ingredients.forEach((ingredient) => {
+    const words = getSingularWords(ingredient.name);
+    ingredientsByLookupKey.set(getLookupKey(words), ingredient);
+    resolvedNames.set(ingredient.name.toLowerCase(), { words, ingredient, id: ingredient.id });
+  });
+  return { ingredientsByLookupKey, resolvedNames };
 }
 
 function groupByParentId(ingredients: readonly Ingredient[]): Map<string, Ingredient[]> {
@@ -65,7 +82,7 @@ export function createIngredientCatalog(ingredients: readonly Ingredient[]): Ing
   return {
     ingredients,
     ingredientsById: new Map(ingredients.map((ingredient) => [ingredient.id, ingredient])),
-    ingredientsByLookupKey: indexByLookupKey(ingredients),
+    ...indexNames(ingredients),
     childrenByParentId: groupByParentId(ingredients),
     waterAndIceIds: ingredients
       .filter(({ ingredientCategory }) => ingredientCategory === 'water-and-ice')
@@ -96,11 +113,11 @@ function findByQualifiedName(catalog: IngredientCatalog, name: string): Ingredie
   );
 }
 
-/** Returns the results of `getSingularWords`, `findIngredient` and `resolveIngredientId` at once. */
-export function resolveIngredientName(
-  catalog: IngredientCatalog,
-  name: string,
-): { words: string[]; ingredient: Ingredient | undefined; id: string } {
+export function resolveIngredientName(catalog: IngredientCatalog, name: string): ResolvedName {
+  const resolvedName = catalog.resolvedNames.get(name.toLowerCase());
+  if (resolvedName) {
+    return resolvedName;
+  }
   const words = getSingularWords(name);
   const ingredient = findByLongestForm(catalog, words) ?? findByQualifiedName(catalog, name);
   return { words, ingredient, id: ingredient?.id ?? CUSTOM_ID_PREFIX + getShortestForm(words) };
