@@ -4,7 +4,7 @@ import type { RecipeIndex } from './recipe-index';
 import { sortByRank } from './sort-by-rank';
 
 /** Returns a matcher that tests each distinct ingredient name at most once. */
-function createCachedMatcher({ matchesIngredient }: IngredientTerm): IngredientMatcher {
+function createCachedMatcher(matchesIngredient: IngredientMatcher): IngredientMatcher {
   const resultsByOrdinal: boolean[] = [];
   return (ingredient) => (resultsByOrdinal[ingredient.ordinal] ??= matchesIngredient(ingredient));
 }
@@ -18,10 +18,6 @@ export function countMatchingLines(index: RecipeIndex, matcher: IngredientMatche
     });
   });
   return lineCounts;
-}
-
-function countExtraLines(entry: IndexEntry, matchers: readonly IngredientMatcher[]): number {
-  return entry.ingredients.filter((line) => !matchers.some((matcher) => matcher(line))).length;
 }
 
 /** Returns the entries that have a line for every term, fewest other lines first, then A-Z. */
@@ -42,9 +38,10 @@ export function searchByIngredients(
     );
   }
 
-  const matchers = terms.map(createCachedMatcher);
+  const matchers = terms.map((term) => createCachedMatcher(term.matchesIngredient));
   for (const matcher of matchers.slice(1)) {
     entries = entries.filter(({ ingredients }) => ingredients.some(matcher));
   }
-  return sortByRank(entries, (entry) => countExtraLines(entry, matchers));
+  const isExtra = createCachedMatcher((line) => !matchers.some((matcher) => matcher(line)));
+  return sortByRank(entries, ({ ingredients }) => ingredients.filter(isExtra).length);
 }
