@@ -40,6 +40,8 @@ export interface IngredientCatalog {
   /** Keyed by every name in lowercase, which is how most ingredient lines spell it. */
   resolvedNames: ReadonlyMap<string, ResolvedName>;
   childrenByParentId: ReadonlyMap<string, readonly Ingredient[]>;
+  /** The ingredients that can be made from others. */
+  madeIngredients: readonly Ingredient[];
   waterAndIceIds: readonly string[];
 }
 
@@ -84,6 +86,7 @@ export function createIngredientCatalog(ingredients: readonly Ingredient[]): Ing
     ingredientsById: new Map(ingredients.map((ingredient) => [ingredient.id, ingredient])),
     ...indexNames(ingredients),
     childrenByParentId: groupByParentId(ingredients),
+    madeIngredients: ingredients.filter(({ madeFromIds }) => madeFromIds.length > 0),
     waterAndIceIds: ingredients
       .filter(({ ingredientCategory }) => ingredientCategory === 'water-and-ice')
       .map(({ id }) => id),

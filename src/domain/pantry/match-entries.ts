@@ -23,12 +23,13 @@ interface UnavailableIngredient {
   shortage: Shortage;
 }
 
-/** Indexed by ingredient ordinal, with null for an ingredient that is available. */
+/** Indexed by ingredient ordinal, with null for one that is available or never required. */
 type UnavailableIngredients = readonly (UnavailableIngredient | null)[];
 
 function listUnavailableIngredients(stock: Stock): UnavailableIngredients {
-  return stock.index.ingredients.map(({ id }) => {
-    if (stock.availableIds.has(id)) {
+  const { ingredients, requiredInvertedIndex } = stock.index;
+  return ingredients.map(({ id, ordinal }) => {
+    if (requiredInvertedIndex[ordinal]?.length === 0 || stock.availableIds.has(id)) {
       return null;
     }
     const shortage = { missingIds: [id], purchaseIds: listPurchaseIds(stock, id) };

@@ -17,7 +17,7 @@ export function removeFromPantry(pantry: Pantry, ingredientId: string): string[]
  */
 export function getAvailableIds(catalog: IngredientCatalog, pantry: Pantry): ReadonlySet<string> {
   const availableIds = new Set<string>();
-  const madeIngredients = catalog.ingredients.filter(({ madeFromIds }) => madeFromIds.length > 0);
+  const isAvailable = (id: string): boolean => availableIds.has(id);
 
   let newIds = [...pantry, ...catalog.waterAndIceIds];
   while (newIds.length > 0) {
@@ -25,9 +25,8 @@ export function getAvailableIds(catalog: IngredientCatalog, pantry: Pantry): Rea
       availableIds.add(id);
       getAncestorIds(catalog, id).forEach((ancestorId) => availableIds.add(ancestorId));
     }
-    newIds = madeIngredients
-      .filter(({ id }) => !availableIds.has(id))
-      .filter(({ madeFromIds }) => madeFromIds.every((sourceId) => availableIds.has(sourceId)))
+    newIds = catalog.madeIngredients
+      .filter(({ id, madeFromIds }) => madeFromIds.every(isAvailable) && !isAvailable(id))
       .map(({ id }) => id);
   }
   return availableIds;
