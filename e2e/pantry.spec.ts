@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import {
   captureState,
   chooseOption,
@@ -46,4 +48,19 @@ test('a pantry without matches offers to add ingredients', async ({ page }) => {
 
   await expectText(page, 'Add ingredients');
   await captureState(page, 'pantry-no-drinks');
+});
+
+test('the kid-friendly filter hides coffee', async ({ page }) => {
+  await pressButton(page, /^What can I make/);
+  for (const name of ['Milk', 'Honey', 'Coffee beans']) {
+    await toggleCheckbox(page, name);
+  }
+  await pressButton(page, /^Show \d+ drinks/);
+  await expectText(page, 'AeroPress Coffee');
+
+  await toggleCheckbox(page, 'Kid-friendly');
+
+  await expectText(page, 'Warm Honey Milk');
+  await expect(page.getByText('AeroPress Coffee')).toBeHidden();
+  await captureState(page, 'pantry-kid-friendly');
 });

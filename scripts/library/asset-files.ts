@@ -7,7 +7,7 @@ import type { Library } from '@domain/recipes/library';
 import { builtInRecipeSchema, type BuiltInRecipe } from '@domain/recipes/recipe';
 import { resolveLines } from '@domain/recipes/resolved-line';
 import { capitalize } from '@domain/text/capitalize';
-import { sortByName } from '@domain/user-data/sort-by-name';
+import { sortByName } from '@domain/text/sort-by-name';
 
 import { isOutdated, readOptionalFile, type OutputFile } from './output-file';
 import type { RecipeSource } from './read-recipe-sources';

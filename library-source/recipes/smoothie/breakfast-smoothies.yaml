@@ -20,7 +20,7 @@
   servingTip: It thickens as it stands, so add an extra splash of milk if you are taking it to work.
   info: Oats, vanilla and brown sugar make this taste like a blueberry muffin. Quick oats are fine, but steel-cut ones stay sandy however long you blend.
   illustrationSpec:
-    colors: ['#B29ACB', '#8568AC']
+    colors: ['#8A4FA0', '#5A2A78']
     texture: speckled
     dusting: oats
     garnishes: [blueberry]

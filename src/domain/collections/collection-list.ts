@@ -21,10 +21,8 @@ export function groupRecipesByCollection(
   const groups = new Map<string, CollectionWithRecipes>(
     sortCollections(collections).map((collection) => [collection.id, { collection, recipes: [] }]),
   );
-  for (const recipe of recipes) {
-    for (const collectionId of recipe.collectionIds) {
-      groups.get(collectionId)?.recipes.push(recipe);
-    }
-  }
+  recipes.forEach((recipe) => {
+    recipe.collectionIds.forEach((collectionId) => groups.get(collectionId)?.recipes.push(recipe));
+  });
   return [...groups.values()];
 }

@@ -1,3 +1,4 @@
+import { updateRecipeIndex } from '@domain/search/recipe-index';
 import { buildBuiltInRecipe, buildPersonalRecipe, buildRecipeContent } from '@test/builders';
 import { buildIndex } from '@test/search-fixtures';
 
@@ -5,7 +6,7 @@ import {
   createPersonalRecipe,
   editPersonalRecipe,
   listPersonalRecipes,
-  sortPersonalRecipes,
+  searchPersonalRecipes,
 } from './personal-recipes';
 
 const CURRENT_TIMESTAMP = '2026-07-01T09:00:00.000Z';
@@ -60,22 +61,28 @@ describe('the list', () => {
   const index = buildIndex(zombie, buildBuiltInRecipe({ name: 'Bellini' }), bellini, punch);
 
   test('holds the personal recipes A-Z, ignoring case and accents', () => {
-    expect(sortPersonalRecipes(listPersonalRecipes(index), 'name')).toEqual([
-      punch,
-      bellini,
-      zombie,
-    ]);
+    expect(listPersonalRecipes(index, 'name')).toEqual([punch, bellini, zombie]);
   });
 
   test('sorts by the latest update, and ties A-Z', () => {
-    expect(sortPersonalRecipes(listPersonalRecipes(index), 'updated')).toEqual([
-      bellini,
-      zombie,
-      punch,
-    ]);
+    expect(listPersonalRecipes(index, 'updated')).toEqual([bellini, zombie, punch]);
+  });
+
+  test('moves an edited recipe to the top', () => {
+    const editedPunch = { ...punch, updatedAt: '2026-06-02T12:00:00Z' };
+
+    const nextIndex = updateRecipeIndex(index, [editedPunch], []);
+
+    expect(listPersonalRecipes(nextIndex, 'updated')).toEqual([editedPunch, bellini, zombie]);
+  });
+
+  test('keeps the position of a recipe that is saved without an edit', () => {
+    const nextIndex = updateRecipeIndex(index, [{ ...zombie }], []);
+
+    expect(listPersonalRecipes(nextIndex, 'updated')).toEqual([bellini, zombie, punch]);
   });
 
   test('filters by name', () => {
-    expect(listPersonalRecipes(index, 'BELL')).toEqual([bellini]);
+    expect(searchPersonalRecipes(index, 'BELL')).toEqual([bellini]);
   });
 });

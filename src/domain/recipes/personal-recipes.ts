@@ -1,13 +1,8 @@
+import { selectPersonalRecipes } from '@domain/search/index-entry';
 import { searchByName } from '@domain/search/name-search';
 import type { RecipeIndex } from '@domain/search/recipe-index';
 
-import {
-  isPersonalRecipe,
-  personalRecipeSchema,
-  type PersonalRecipe,
-  type RecipeContent,
-} from './recipe';
-import { sortNewestFirst } from './sort-newest-first';
+import { personalRecipeSchema, type PersonalRecipe, type RecipeContent } from './recipe';
 
 export type PersonalSortOrder = 'updated' | 'name';
 
@@ -40,17 +35,19 @@ export function editPersonalRecipe(
   return { ...recipe, ...fields, isSample: false, updatedAt: new Date(updateTime).toISOString() };
 }
 
-/** Returns the personal recipes A-Z or, for a `nameQuery`, its matches with the best first. */
-export function listPersonalRecipes(index: RecipeIndex, nameQuery = ''): PersonalRecipe[] {
-  return searchByName(index.entries, nameQuery)
-    .map(({ recipe }) => recipe)
-    .filter(isPersonalRecipe);
+/** Returns the personal recipes that match `nameQuery`, best first and then A-Z. */
+export function searchPersonalRecipes(index: RecipeIndex, nameQuery: string): PersonalRecipe[] {
+  return selectPersonalRecipes(searchByName(index.entries, nameQuery));
 }
 
-/** `recipes` must be A-Z. */
-export function sortPersonalRecipes(
-  recipes: readonly PersonalRecipe[],
+/** Returns all personal recipes, or the members of `collectionId`, in `sortOrder`. */
+export function listPersonalRecipes(
+  index: RecipeIndex,
   sortOrder: PersonalSortOrder,
+  collectionId?: string,
 ): readonly PersonalRecipe[] {
-  return sortOrder === 'name' ? recipes : sortNewestFirst(recipes, (recipe) => recipe.updatedAt);
+  const recipes = sortOrder === 'name' ? selectPersonalRecipes(index.entries) : index.recentRecipes;
+  return collectionId === undefined
+    ? recipes
+    : recipes.filter((recipe) => recipe.collectionIds.includes(collectionId));
 }

@@ -1,3 +1,5 @@
+export const KID_FRIENDLY_TAG = 'Kid-friendly';
+
 /** The tags of built-in recipes. The editor suggests them and accepts any other text. */
 export const TAGS = [
   // Origin
@@ -66,7 +68,7 @@ export const TAGS = [
   'Dessert',
   'Bedtime',
   'Workout',
-  'Kid-friendly',
+  KID_FRIENDLY_TAG,
   'Make ahead',
   'Holiday',
   'Summer',

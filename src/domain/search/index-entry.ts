@@ -6,7 +6,8 @@ import {
   type IngredientCatalog,
 } from '@domain/ingredients/ingredient-catalog';
 import { formatWordsKey } from '@domain/ingredients/ingredient-words';
-import { isPersonalRecipe, type Recipe } from '@domain/recipes/recipe';
+import { isPersonalRecipe, type PersonalRecipe, type Recipe } from '@domain/recipes/recipe';
+import { compareText } from '@domain/text/compare-text';
 import { normalizeText } from '@domain/text/normalize-text';
 
 import { createNameKeys, type NameKeys } from './name-search';
@@ -37,6 +38,16 @@ export interface IndexEntry extends NameKeys {
 
 export function getRecipeAliases(recipe: Recipe): readonly string[] {
   return isPersonalRecipe(recipe) ? [] : recipe.aliases;
+}
+
+export function selectPersonalRecipes(entries: readonly IndexEntry[]): PersonalRecipe[] {
+  return entries.map(({ recipe }) => recipe).filter(isPersonalRecipe);
+}
+
+type SortKeys = Pick<IndexEntry, 'nameKey' | 'recipe'>;
+
+export function compareEntries(a: SortKeys, b: SortKeys): number {
+  return compareText(a.nameKey, b.nameKey) || compareText(a.recipe.id, b.recipe.id);
 }
 
 export function createIndexedIngredient(

@@ -8,12 +8,18 @@ export interface RecipeFilters {
   category: CategoryId | null;
   alcoholic: boolean | null;
   source: 'builtin' | 'personal' | null;
+  tag: string | null;
 }
 
-export const NO_FILTERS: RecipeFilters = { category: null, alcoholic: null, source: null };
+export const NO_FILTERS: RecipeFilters = {
+  category: null,
+  alcoholic: null,
+  source: null,
+  tag: null,
+};
 
-export function hasActiveFilters({ category, alcoholic, source }: RecipeFilters): boolean {
-  return category !== null || alcoholic !== null || source !== null;
+export function hasActiveFilters(filters: RecipeFilters): boolean {
+  return Object.values(filters).some((value) => value !== null);
 }
 
 export function filterEntries(
@@ -23,11 +29,12 @@ export function filterEntries(
   if (!hasActiveFilters(filters)) {
     return entries;
   }
-  const { category, alcoholic, source } = filters;
+  const { category, alcoholic, source, tag } = filters;
   return entries.filter(
     ({ recipe }) =>
       (category === null || recipe.category === category) &&
       (alcoholic === null || recipe.alcoholic === alcoholic) &&
-      (source === null || isPersonalRecipe(recipe) === (source === 'personal')),
+      (source === null || isPersonalRecipe(recipe) === (source === 'personal')) &&
+      (tag === null || recipe.tags.includes(tag)),
   );
 }

@@ -1,8 +1,9 @@
 import type { IngredientCatalog } from '@domain/ingredients/ingredient-catalog';
-import type { IngredientLine, Recipe } from '@domain/recipes/recipe';
+import type { IngredientLine, PersonalRecipe, Recipe } from '@domain/recipes/recipe';
 import { normalizeText } from '@domain/text/normalize-text';
 
 import {
+  compareEntries,
   createIndexedIngredient,
   createIndexEntry,
   type IndexedIngredient,
@@ -10,7 +11,8 @@ import {
 } from './index-entry';
 import { countLines, countUses } from './ingredient-usage';
 import { updateInvertedIndex, type InvertedIndex } from './inverted-index';
-import { compareEntries, mergeEntries } from './sorted-entries';
+import { updateRecentRecipes } from './recent-recipes';
+import { updateSortedList } from './update-sorted-list';
 
 export type { IndexEntry };
 
@@ -20,6 +22,8 @@ export interface RecipeIndex {
   /** Sorted A-Z. An entry keeps its identity across updates until its recipe changes. */
   entries: readonly IndexEntry[];
   entriesById: ReadonlyMap<string, IndexEntry>;
+  /** Every personal recipe, most recently updated first, then A-Z. */
+  recentRecipes: readonly PersonalRecipe[];
   /** Exceeds every `IndexEntry.ordinal`, so it is the length of an array that they index. */
   nextEntryOrdinal: number;
   /** Every ingredient name seen since the build. Append-only, so that ordinals stay valid. */
@@ -46,6 +50,7 @@ export function buildRecipeIndex(
     catalog,
     entries: [],
     entriesById: new Map(),
+    recentRecipes: [],
     nextEntryOrdinal: 0,
     ingredients: [],
     invertedIndex: [],
@@ -106,15 +111,18 @@ export function updateRecipeIndex(
   const { addedEntries, ingredients } = createEntries(index, savedRecipes);
   addedEntries.forEach((entry) => entriesById.set(entry.recipe.id, entry));
 
-  const removedEntrySet = new Set(removedEntries);
-  const keptEntries = index.entries.filter((entry) => !removedEntrySet.has(entry));
   const change = { ingredients, addedEntries, removedEntries };
   const invertedIndex = updateInvertedIndex(index.invertedIndex, 'ingredients', change);
   const lineCounts = countLines(ingredients, invertedIndex);
   return {
     catalog: index.catalog,
-    entries: mergeEntries(keptEntries, addedEntries),
+    entries: updateSortedList(
+      index.entries,
+      { addedItems: addedEntries, removedItems: removedEntries },
+      compareEntries,
+    ),
     entriesById,
+    recentRecipes: updateRecentRecipes(index.recentRecipes, addedEntries, removedEntries),
     nextEntryOrdinal: index.nextEntryOrdinal + addedEntries.length,
     ingredients,
     invertedIndex,

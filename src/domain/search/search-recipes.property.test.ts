@@ -53,6 +53,7 @@ const queryArbitrary = fc
       category: fc.option(categoryArbitrary, { freq: 2 }),
       alcoholic: fc.constantFrom(null, null, null, true, false),
       source: fc.constantFrom(null, null, null, 'builtin', 'personal'),
+      tag: fc.constant(null),
     }),
   })
   .filter((query) => !isEmptyQuery(query));

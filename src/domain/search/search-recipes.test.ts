@@ -95,7 +95,7 @@ describe('filters', () => {
   const index = buildIndex(
     buildBuiltInRecipe({ name: 'Hot Toddy', category: 'tea', alcoholic: true }),
     buildBuiltInRecipe({ name: 'Latte', category: 'coffee' }),
-    buildPersonalRecipe({ name: 'My Chai', category: 'tea' }),
+    buildPersonalRecipe({ name: 'My Chai', category: 'tea', tags: ['Spiced'] }),
   );
 
   test.each<[Partial<RecipeFilters>, string[]]>([
@@ -105,6 +105,7 @@ describe('filters', () => {
     [{ alcoholic: false }, ['Latte', 'My Chai']],
     [{ source: 'builtin' }, ['Hot Toddy', 'Latte']],
     [{ source: 'personal' }, ['My Chai']],
+    [{ tag: 'Spiced' }, ['My Chai']],
     [{ category: 'tea', alcoholic: false }, ['My Chai']],
   ])('an empty query with %j lists %j', (filters, expectedNames) => {
     expect(searchNames(index, buildNameQuery('', filters))).toEqual(expectedNames);

@@ -66,6 +66,12 @@ test.each([
   expect(findStepIngredients(stepText, ingredients, CATALOG)).toMatchObject([{ name }]);
 });
 
+test('does not apply a shared noun to a word that is an ingredient itself', () => {
+  const names = ['Milk', 'Malted milk powder'];
+
+  expect(findNames('Blend the milk and malt powder.', names)).toEqual(names);
+});
+
 test('applies a shared noun to each word of a series', () => {
   const juices = ['Lime juice', 'Lemon juice', 'Orange juice'];
 

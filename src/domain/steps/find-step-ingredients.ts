@@ -60,7 +60,7 @@ function matchLines(phrase: Term, lines: readonly LineTerm[], isGarnish: boolean
     // "shake the rum and lime" for Lime juice, although a lime garnish is listed too
     ({ text }) => canMeanJuice && text === `${phrase.text} juice`,
     // "club soda" for Soda water
-    ({ id }) => id === phrase.id,
+    ({ id, text }) => id === phrase.id || text === phrase.text,
     // "whiskey" for Bourbon, "syrup" for Honey syrup
     ({ text, ancestorIds }) =>
       ancestorIds.includes(phrase.id) || (isDistinctive && text.endsWith(` ${phrase.text}`)),
@@ -100,6 +100,14 @@ function matchPhrase(
   return { endIndex: index + 1, matches: [] };
 }
 
+/** `word` stands alone when a required line has exactly that name, as in "milk and malt powder". */
+function sharesNoun(word: string, noun: string, lines: readonly LineTerm[]): boolean {
+  const isOwnLine = lines.some(({ text, line }) => text === word && !line.isOptional);
+  return lines.some(
+    ({ text }) => text === `${word} ${noun}` || (!isOwnLine && text.endsWith(` ${word} ${noun}`)),
+  );
+}
+
 /** Returns the words of each clause, with "lime and lemon juices" as "lime juice and lemon juice". */
 function splitClauses(stepText: string, lines: readonly LineTerm[]): string[][] {
   return stepText
@@ -107,7 +115,7 @@ function splitClauses(stepText: string, lines: readonly LineTerm[]): string[][] 
     .map((clause) => getSingularWords(clause).join(' '))
     .join(' , ')
     .replace(WORD_WITH_SHARED_NOUN, (_, word: string, noun: string) =>
-      lines.some(({ text }) => ` ${text}`.endsWith(` ${word} ${noun}`)) ? `${word} ${noun}` : word,
+      sharesNoun(word, noun, lines) ? `${word} ${noun}` : word,
     )
     .split(' , ')
     .map((clause) => clause.split(' '));

@@ -1,14 +1,14 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sortPersonalRecipes, type PersonalSortOrder } from '@domain/recipes/personal-recipes';
-import type { PersonalRecipe } from '@domain/recipes/recipe';
+import { listPersonalRecipes, type PersonalSortOrder } from '@domain/recipes/personal-recipes';
 import { formatCount } from '@domain/text/format-count';
 import type { Option } from '@presentation/components/base/selection';
 import { Text } from '@presentation/components/base/text';
 import { PageList } from '@presentation/components/layout/page-list';
 import { PageScrollView } from '@presentation/components/layout/page-scroll-view';
 import { SortChip } from '@presentation/components/overlays/option-chips';
+import { useAppState } from '@presentation/hooks/use-app';
 import { SIZES, SPACING } from '@presentation/theme/tokens';
 
 import { RecipeFootnote } from './recipe-footnote';
@@ -20,19 +20,24 @@ const SORT_OPTIONS: readonly Option<PersonalSortOrder>[] = [
 ];
 
 interface PersonalRecipeListProps {
-  /** Sorted A-Z. */
-  recipes: readonly PersonalRecipe[];
+  /** Limits the list to the members of this collection. */
+  collectionId?: string;
   emptyState: ReactElement;
 }
 
-export function PersonalRecipeList({ recipes, emptyState }: PersonalRecipeListProps): ReactNode {
+export function PersonalRecipeList({
+  collectionId,
+  emptyState,
+}: PersonalRecipeListProps): ReactNode {
   const [sortOrder, setSortOrder] = useState<PersonalSortOrder>('updated');
+  const recipeIndex = useAppState((state) => state.recipeIndex);
+  const recipes = listPersonalRecipes(recipeIndex, sortOrder, collectionId);
   if (recipes.length === 0) {
     return <PageScrollView>{emptyState}</PageScrollView>;
   }
   return (
     <PageList
-      data={sortPersonalRecipes(recipes, sortOrder)}
+      data={recipes}
       keyExtractor={(recipe) => recipe.id}
       renderItem={({ item }) => (
         <RecipeRow recipe={item} footnote={<RecipeFootnote recipe={item} hasOwner={false} />} />

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { KID_FRIENDLY_TAG } from '@domain/recipes/tag';
 import type { RecipeFilters } from '@domain/search/recipe-filters';
+import { CheckboxChip } from '@presentation/components/base/chip';
 import { HorizontalScroller } from '@presentation/components/layout/horizontal-scroller';
 import { FilterChip } from '@presentation/components/overlays/option-chips';
 
@@ -16,6 +18,7 @@ interface RecipeFilterChipsProps {
 }
 
 export function RecipeFilterChips({ filters, onChange }: RecipeFilterChipsProps): ReactNode {
+  const isKidFriendly = filters.tag === KID_FRIENDLY_TAG;
   return (
     <HorizontalScroller>
       <FilterChip
@@ -35,6 +38,11 @@ export function RecipeFilterChips({ filters, onChange }: RecipeFilterChipsProps)
         options={SOURCE_FILTER_OPTIONS}
         value={filters.source}
         onChange={(source) => onChange({ ...filters, source })}
+      />
+      <CheckboxChip
+        label={KID_FRIENDLY_TAG}
+        isChecked={isKidFriendly}
+        onPress={() => onChange({ ...filters, tag: isKidFriendly ? null : KID_FRIENDLY_TAG })}
       />
     </HorizontalScroller>
   );

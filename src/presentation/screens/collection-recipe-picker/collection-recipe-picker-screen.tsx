@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { setCollectionMembership } from '@application/collections/collection-workflows';
-import { listPersonalRecipes } from '@domain/recipes/personal-recipes';
+import { searchPersonalRecipes } from '@domain/recipes/personal-recipes';
 import type { PersonalRecipe } from '@domain/recipes/recipe';
 import { Button } from '@presentation/components/base/button';
 import { Card } from '@presentation/components/base/card';
@@ -72,7 +72,7 @@ export function CollectionRecipePickerScreen({
         />
       </PageSection>
       <PageList
-        data={listPersonalRecipes(recipeIndex, nameFilter)}
+        data={searchPersonalRecipes(recipeIndex, nameFilter)}
         keyExtractor={(recipe) => recipe.id}
         renderItem={({ item }) => <PickerRow recipe={item} collectionId={collectionId} />}
         ListEmptyComponent={

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { listPersonalRecipes } from '@domain/recipes/personal-recipes';
 import { Button } from '@presentation/components/base/button';
 import { EmptyState } from '@presentation/components/base/empty-state';
 import { IconButton } from '@presentation/components/base/icon-button';
@@ -16,9 +15,7 @@ export function CollectionScreen({ route, navigation }: ScreenProps<'Collection'
   const collection = useAppState((state) =>
     state.collections.find(({ id }) => id === collectionId),
   );
-  const recipeIndex = useAppState((state) => state.recipeIndex);
-  const personalRecipes = listPersonalRecipes(recipeIndex);
-  const hasPersonalRecipes = personalRecipes.length > 0;
+  const hasPersonalRecipes = useAppState((state) => state.recipesById.size > 0);
   const openPicker = (): void => navigation.navigate('CollectionRecipePicker', { collectionId });
 
   return (
@@ -34,7 +31,7 @@ export function CollectionScreen({ route, navigation }: ScreenProps<'Collection'
         )}
       </StackHeader>
       <PersonalRecipeList
-        recipes={personalRecipes.filter((recipe) => recipe.collectionIds.includes(collectionId))}
+        collectionId={collectionId}
         emptyState={
           <EmptyState
             artwork="noCollections"

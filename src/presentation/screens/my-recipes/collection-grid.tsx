@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { groupRecipesByCollection } from '@domain/collections/collection-list';
-import type { PersonalRecipe } from '@domain/recipes/recipe';
 import { Button } from '@presentation/components/base/button';
 import { EmptyState } from '@presentation/components/base/empty-state';
 import { Icon } from '@presentation/components/base/icon';
@@ -21,10 +20,11 @@ const NEW_COLLECTION_CELL = 'newCollection';
 const CELL_PADDING = SPACING.md / 2;
 const TABLET_CARD_WIDTH = 220;
 
-export function CollectionGrid({ recipes }: { recipes: readonly PersonalRecipe[] }): ReactNode {
+export function CollectionGrid(): ReactNode {
   const styles = useStyles();
   const { pageMargin, contentWidth, hasLargeText } = usePageLayout();
   const collections = useAppState((state) => state.collections);
+  const recipes = useAppState((state) => state.recipeIndex.recentRecipes);
   const [isCreating, setIsCreating] = useState(false);
   const groups = groupRecipesByCollection(collections, recipes);
   const columnCount = hasLargeText ? 1 : Math.max(2, Math.floor(contentWidth / TABLET_CARD_WIDTH));

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { listPersonalRecipes } from '@domain/recipes/personal-recipes';
 import { Button } from '@presentation/components/base/button';
 import { EmptyState } from '@presentation/components/base/empty-state';
 import { IconButton } from '@presentation/components/base/icon-button';
@@ -29,10 +28,9 @@ const SEGMENT_OPTIONS: readonly Option<Segment>[] = [
 export function MyRecipesScreen(): ReactNode {
   const navigation = useNavigation();
   const { pageMargin } = usePageLayout();
-  const recipeIndex = useAppState((state) => state.recipeIndex);
+  const hasRecipes = useAppState((state) => state.recipesById.size > 0);
   const loadSampleData = useLoadSampleData();
   const [segment, setSegment] = useState<Segment>('all');
-  const recipes = listPersonalRecipes(recipeIndex);
   const openEditor = (): void => navigation.navigate('RecipeEditor', {});
 
   return (
@@ -48,7 +46,6 @@ export function MyRecipesScreen(): ReactNode {
       </PageSection>
       {segment === 'all' ? (
         <PersonalRecipeList
-          recipes={recipes}
           emptyState={
             <EmptyState
               artwork="noRecipes"
@@ -61,9 +58,9 @@ export function MyRecipesScreen(): ReactNode {
           }
         />
       ) : (
-        <CollectionGrid recipes={recipes} />
+        <CollectionGrid />
       )}
-      {(recipes.length > 0 || segment === 'collections') && (
+      {(hasRecipes || segment === 'collections') && (
         <IconButton
           isLarge
           icon="add"

@@ -13,9 +13,6 @@ interface IngredientCardProps {
 }
 
 export function IngredientCard({ lines, amountOptions }: IngredientCardProps): ReactNode {
-  if (lines.length === 0) {
-    return null;
-  }
   return (
     <CardList>
       {lines.map((line, lineIndex) => (

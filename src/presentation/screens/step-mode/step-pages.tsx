@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { AmountOptions } from '@domain/measurements/format-ingredient-amount';
 import type { Recipe } from '@domain/recipes/recipe';
 import { findStepIngredients } from '@domain/steps/find-step-ingredients';
+import { formatCount } from '@domain/text/format-count';
 import { Callout } from '@presentation/components/base/callout';
 import { EmptyState } from '@presentation/components/base/empty-state';
 import { SectionHeader } from '@presentation/components/base/section-header';
@@ -33,15 +34,21 @@ export function StepPage({
   amountOptions,
   stepTimers,
 }: StepPageProps): ReactNode {
+  const lines = findStepIngredients(step, recipe.ingredients, amountOptions.catalog);
   return (
     <PageScrollView>
       <SectionHeader title={`Step ${stepIndex + 1} of ${recipe.steps.length}`} />
       <View style={styles.content}>
         <Text variant={step.length < LONG_STEP_LENGTH ? 'instruction' : 'subtitle'}>{step}</Text>
-        <IngredientCard
-          lines={findStepIngredients(step, recipe.ingredients, amountOptions.catalog)}
-          amountOptions={amountOptions}
-        />
+        {lines.length > 0 && (
+          <View style={styles.ingredients}>
+            <IngredientCard lines={lines} amountOptions={amountOptions} />
+            {/* A step may use only part of an ingredient. */}
+            <Text variant="caption" color="textSecondary">
+              Total amounts for {formatCount(amountOptions.targetServings, 'serving')}
+            </Text>
+          </View>
+        )}
         {stepTimers.timers
           .filter((stepTimer) => stepTimer.stepIndex === stepIndex)
           .map((stepTimer) => (
@@ -63,5 +70,6 @@ export function FinishPage({ recipe }: { recipe: Recipe }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  ingredients: { gap: SPACING.sm },
   content: { gap: SPACING.lg },
 });
