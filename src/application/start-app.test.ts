@@ -85,7 +85,7 @@ describe('a library that fails to load', () => {
 
     const { library, recipeIndex } = app.store.getState();
     expect(library).toBeNull();
-    expect([...recipeIndex.entriesById.keys()]).toEqual([recipe.id]);
+    expect(recipeIndex.entries.map((entry) => entry.recipe.id)).toEqual([recipe.id]);
   });
 
   test('is loaded and indexed by reloadLibrary', async () => {
@@ -101,7 +101,9 @@ describe('a library that fails to load', () => {
 
     const { library, recipeIndex } = app.store.getState();
     expect(library).toBe(app.services.library);
-    expect(new Set(recipeIndex.entriesById.keys())).toEqual(new Set([recipe.id, builtInRecipe.id]));
+    expect(new Set(recipeIndex.entries.map((entry) => entry.recipe.id))).toEqual(
+      new Set([recipe.id, builtInRecipe.id]),
+    );
   });
 });
 

@@ -19,7 +19,7 @@
     - Put the lime juice, orgeat, simple syrup and curaçao in a shaker, then the Jamaican rum and aged rum.
     - Add a glassful of crushed ice and shake for 8 seconds.
     - Pour it all, unstrained, into a large rocks glass.
-    - Set the lime shell on top, dome up, with the mint beside it, like an island with a palm tree.
+    - Set the spent lime half on top, dome up, with the mint beside it, like an island with a palm tree.
   servingTip: Put out spareribs or crab rangoon, as the old Polynesian-style restaurants did.
   info: Trader Vic dated his recipe to 1944 in Oakland, and he built it to show off a fine Jamaican rum. Pineapple and orange juice came later, in Hawaiian hotels, and have no part in this version.
   illustrationSpec:

@@ -68,7 +68,7 @@
     - Whip the cream in a large bowl for 2 minutes, until it holds soft peaks, and set a few spoonfuls aside.
     - Blend the lemon juice, condensed milk and ice for 30 seconds to a fine slush.
     - Fold the slush into the bowl of cream with a spatula, stopping while it is still billowy.
-    - Spoon into glasses and top with the reserved cream, the cracker crumbs and the twists.
+    - Spoon into glasses and top with the reserved cream, the cracker crumbs and the lemon twists.
   servingTip: Serve it as the dessert itself on a night too hot for baking.
   info: This spread through social media in 2021, and it tastes like lemon icebox pie. Folding by hand keeps the air in; whipped cream run through a blender goes flat or turns to flecks of butter.
   illustrationSpec:

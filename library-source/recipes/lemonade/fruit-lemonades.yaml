@@ -16,7 +16,7 @@
     - Slice the strawberries, toss them with the sugar and leave for 20 minutes, until glossy and sitting in red juice.
     - Scrape them into a blender with the lemon juice and purée for 20 seconds.
     - Sieve into a pitcher, stir in the water and skim off the pale foam.
-    - Pour over ice, with sliced strawberries in the glass and lemon on the rim.
+    - Pour over ice, with sliced strawberries in the glass and a lemon slice on the rim.
   servingTip: Carry it to a picnic in lidded jars, and shake each one before opening.
   info: The berries are left raw because even brief cooking makes them taste of jam. Out of season, thawed frozen strawberries have more flavor than white-hearted fresh ones.
   illustrationSpec:

@@ -338,7 +338,7 @@
     - Crack the cardamom pods and warm them in a dry saucepan for 1 minute, until you can smell them from a step away.
     - Add a quarter of the water, which will hiss, and the sugar. Simmer for 2 minutes, cover and cool for 30 minutes.
     - Strain into the lemon juice and the rest of the water.
-    - Pour over ice and top with a twist and a few rose petals.
+    - Pour over ice and top with a lemon twist and a few rose petals.
   servingTip: It is a cooling partner for biryani or samosas.
   info: Cardamom shares several aromas with lemon peel and adds a cool, eucalyptus-like finish. The seeds inside good pods are black and slightly sticky; pale, dry ones have little left to give.
   illustrationSpec:

@@ -13,7 +13,7 @@
     - { name: ice, unit: to_taste }
     - { name: lemon, amount: 1, unit: slice, note: To garnish, isOptional: true }
   steps:
-    - Pour the lemon juice over a couple of ice cubes in a tall glass and put the slice on the rim.
+    - Pour the lemon juice over a couple of ice cubes in a tall glass and put the lemon slice on the rim.
     - Set it on a saucer with a long spoon, the sugar in a bowl and the water in a small carafe.
     - At the table, stir in sugar and add water by turns, sipping as you go, until it suits you.
   servingTip: Keep topping it up from the carafe, and one glass will last through a whole newspaper.

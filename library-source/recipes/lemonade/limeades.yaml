@@ -132,7 +132,7 @@
     - Wrap the panela in a towel and break it with a hammer or a pestle. It is too hard to cut safely.
     - Warm the pieces in a third of the water for 10 minutes, prodding until they melt.
     - Strain into the remaining water and chill for 40 minutes.
-    - Stir in the lime juice and serve over as much ice as the glasses will hold, with the wedges.
+    - Stir in the lime juice and serve over as much ice as the glasses will hold, with the lime wedges.
   servingTip: It is the usual drink with arepas, cachapas or a beachside empanada.
   info: Unrefined cane sugar is papelón in Venezuela and panela in Colombia, where the same drink is also taken hot. It looks like iced tea and tastes of toffee and lime.
   illustrationSpec:

@@ -102,7 +102,7 @@
     - { name: salt, amount: 0.25, unit: tsp, note: Fine sea salt }
     - { name: lemon, amount: 1, unit: piece, note: 'Wedge, to garnish', isOptional: true }
   steps:
-    - Put the lemon juice in a cold tumbler and the wedge on its rim.
+    - Put the lemon juice in a cold tumbler and the lemon wedge on its rim.
     - Add the soda water with some force, from a siphon if you have one.
     - Take up the salt on a spoon, plunge it in and stir fast. Drink as the foam rises.
   servingTip: Knock it back standing up, on a sweltering day or at the end of an evening stroll.

@@ -383,7 +383,7 @@
     - Split the vanilla bean, scrape out the seeds and rub them into the sugar with your fingertips to break up the clumps.
     - Stir in the hot water, add the empty pod and steep for 30 minutes.
     - Combine with the lemon juice and cold water, leaving the pod in the pitcher.
-    - Stir the specks up from the bottom, pour over ice and finish with the twists.
+    - Stir the specks up from the bottom, pour over ice and finish with the lemon twists.
   servingTip: Bring it out with strawberry shortcake or a slice of pound cake.
   info: Vanilla makes lemon taste like pie filling and seems to add sweetness, so the sugar is cut back a little. The flavor is fuller on the second day.
   illustrationSpec:

@@ -178,7 +178,7 @@
   steps:
     - Freeze a mixing bowl and a tumbler for 10 minutes. Meanwhile, chop all but one of the cherries and blot them dry.
     - Beat the custard in the cold bowl with a sturdy spoon or a mixer for 30 seconds, until pliable.
-    - Fold in the fudge, chopped cherries and pecans, and pack it all into the tumbler.
+    - Fold in the fudge sauce, chopped cherries and pecans, and pack it all into the tumbler.
     - Return it to the freezer for 10 minutes, then top with the whole cherry.
   servingTip: Plant a spoon in it and, if you feel confident, hand it over upside down.
   info: Ted Drewes in St. Louis made its name with a shake so thick that it stays in an inverted cup. There is no milk at all, and any candy, cookie or fruit can be mixed in.

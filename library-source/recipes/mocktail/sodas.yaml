@@ -153,7 +153,7 @@
     - { name: lime, amount: 1, unit: piece, note: 'Wedge, to garnish', isOptional: true }
   steps:
     - Beat the cream of coconut and half-and-half together with a fork to make a coconut creamer.
-    - Fill a pint glass two-thirds of the way with ice, add the lime juice and pour in the cola.
+    - Fill a pint glass two-thirds of the way with crushed ice, add the lime juice and pour in the cola.
     - When the fizz settles, stream the creamer over the top and add the lime wedge.
   servingTip: Stir with the straw and drink it within a quarter of an hour, before the cola starts to split the cream.
   info: Drive-through soda shops made this a habit in Utah, where many people drink neither coffee nor alcohol. The best-known order is diet cola with coconut and lime.

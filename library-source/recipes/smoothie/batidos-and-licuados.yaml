@@ -172,7 +172,7 @@
   steps:
     - Spoon the avocado into the blender, without scraping the skin too closely, and add the milk and sugar.
     - Blend for 35 seconds, until it coats the sides like paint.
-    - Pulse in the lime juice last, so that it never sits in plain milk and curdles it, and serve right away with the wedge.
+    - Pulse in the lime juice last, so that it never sits in plain milk and curdles it, and serve right away with the lime wedge.
   servingTip: Warm pão de queijo is the right thing to eat with it.
   info: Brazilians mostly treat avocado as a fruit for sugar and lime, and a vitamina is any fruit blended with milk. Their avocados are large and watery, so if you have that kind instead of Hass, use half again as much.
   illustrationSpec:

@@ -276,7 +276,7 @@
   steps:
     - Shake the chai concentrate to lift the settled spices, heat it until steaming and pour it into a mug with the vanilla.
     - Bring the milk to 65°C (150°F) separately and froth it until it has risen by about a third.
-    - Pour it into the chai, then add a dusting of cinnamon and the stick.
+    - Pour it into the chai, then add a dusting of ground cinnamon and the cinnamon stick.
   servingTip: A slice of pumpkin bread or apple cake picks up the same spices.
   info: This is the Western café cousin of masala chai, sweeter and foamier, with cinnamon in front and the tea well behind. If a bottled concentrate tastes flat, a grind of black pepper revives it.
   illustrationSpec:

@@ -1,6 +1,7 @@
 import { AbortError } from '@domain/backup/backup-errors';
 import type { RestoreMode } from '@domain/backup/restore-change';
 import { StorageFullError } from '@domain/errors';
+import { findEntry } from '@domain/search/recipe-index';
 import {
   buildCollection,
   buildEditorDraft,
@@ -37,7 +38,7 @@ describe.each<RestoreMode>(['replace', 'merge'])('in %s mode', (mode) => {
 
     await restoreBackup(app, await buildBackup({ recipes: [recipe] }), mode, ignoreProgress);
 
-    expect(app.store.getState().recipeIndex.entriesById.has(recipe.id)).toBe(true);
+    expect(findEntry(app.store.getState().recipeIndex, recipe.id)).toBeDefined();
   });
 
   test('keeps the editor draft and its photo', async () => {

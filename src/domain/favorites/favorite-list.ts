@@ -1,6 +1,6 @@
 import { isPersonalRecipe, type Recipe } from '@domain/recipes/recipe';
 import { sortNewestFirst } from '@domain/recipes/sort-newest-first';
-import type { RecipeIndex } from '@domain/search/recipe-index';
+import { findEntry, type RecipeIndex } from '@domain/search/recipe-index';
 
 import type { Favorite } from './favorite';
 
@@ -34,7 +34,7 @@ export function listFavoriteRecipes(
 ): FavoriteRecipe[] {
   const favoriteRecipes: FavoriteRecipe[] = [];
   for (const favorite of favorites) {
-    const entry = index.entriesById.get(favorite.recipeId);
+    const entry = findEntry(index, favorite.recipeId);
     if (entry !== undefined) {
       favoriteRecipes.push({ favorite, recipe: entry.recipe });
     }

@@ -24,7 +24,11 @@ export function listSubstituteIds(
   { index, pantry, availableIds }: Stock,
   missingId: string,
 ): string[] {
-  const { substituteIds = [], parentId } = index.catalog.ingredientsById.get(missingId) ?? {};
+  const ingredient = index.catalog.ingredientsById.get(missingId);
+  if (!ingredient) {
+    return [];
+  }
+  const { substituteIds, parentId } = ingredient;
   const ids = substituteIds.filter((id) => availableIds.has(id));
   // Someone who ticked plain "gin" can use it where a recipe names London dry gin.
   return parentId !== undefined && pantry.includes(parentId) ? [...ids, parentId] : ids;

@@ -1,7 +1,7 @@
 import type { Recipe } from '@domain/recipes/recipe';
 
 import type { IndexEntry } from './index-entry';
-import type { RecipeIndex } from './recipe-index';
+import { findEntry, type RecipeIndex } from './recipe-index';
 import {
   createProfile,
   listIndexFeatures,
@@ -63,7 +63,7 @@ export function findSimilarRecipes(
   recipe: Recipe,
   count: number,
 ): IndexEntry[] {
-  const source = index.entriesById.get(recipe.id);
+  const source = findEntry(index, recipe.id);
   if (!source) {
     return [];
   }

@@ -16,12 +16,17 @@ import { updateSortedList } from './update-sorted-list';
 
 export type { IndexEntry };
 
+/** Undefined marks a deleted recipe. */
+type EntryMap = ReadonlyMap<string, IndexEntry | undefined>;
+
 /** An immutable snapshot of every built-in and personal recipe, with precomputed keys. */
 export interface RecipeIndex {
   catalog: IngredientCatalog;
   /** Sorted A-Z. An entry keeps its identity across updates until its recipe changes. */
   entries: readonly IndexEntry[];
-  entriesById: ReadonlyMap<string, IndexEntry>;
+  /** Read both through `findEntry`. They are separate so that a save copies only the changes. */
+  initialEntriesById: EntryMap;
+  changedEntriesById: EntryMap;
   /** Every personal recipe, most recently updated first, then A-Z. */
   recentRecipes: readonly PersonalRecipe[];
   /** Exceeds every `IndexEntry.ordinal`, so it is the length of an array that they index. */
@@ -38,6 +43,11 @@ export interface RecipeIndex {
   useCounts: ReadonlyMap<string, number>;
 }
 
+export function findEntry(index: RecipeIndex, recipeId: string): IndexEntry | undefined {
+  const isChanged = index.changedEntriesById.has(recipeId);
+  return (isChanged ? index.changedEntriesById : index.initialEntriesById).get(recipeId);
+}
+
 export function getUseCount(index: RecipeIndex, ingredientId: string): number {
   return index.useCounts.get(ingredientId) ?? 0;
 }
@@ -49,7 +59,8 @@ export function buildRecipeIndex(
   const emptyIndex: RecipeIndex = {
     catalog,
     entries: [],
-    entriesById: new Map(),
+    initialEntriesById: new Map(),
+    changedEntriesById: new Map(),
     recentRecipes: [],
     nextEntryOrdinal: 0,
     ingredients: [],
@@ -58,7 +69,8 @@ export function buildRecipeIndex(
     lineCounts: new Map(),
     useCounts: new Map(),
   };
-  return updateRecipeIndex(emptyIndex, recipes, []);
+  const index = updateRecipeIndex(emptyIndex, recipes, []);
+  return { ...index, initialEntriesById: index.changedEntriesById, changedEntriesById: new Map() };
 }
 
 /** Returns the entries of `recipes` A-Z, and `index.ingredients` extended by their new names. */
@@ -97,19 +109,19 @@ export function updateRecipeIndex(
   savedRecipes: readonly Recipe[],
   deletedRecipeIds: readonly string[],
 ): RecipeIndex {
-  const entriesById = new Map(index.entriesById);
+  const changedEntriesById = new Map(index.changedEntriesById);
   const removedEntries: IndexEntry[] = [];
-  const removedIds = deletedRecipeIds.concat(savedRecipes.map((recipe) => recipe.id));
+  const removedIds = new Set(deletedRecipeIds.concat(savedRecipes.map((recipe) => recipe.id)));
   removedIds.forEach((id) => {
-    const entry = entriesById.get(id);
+    const entry = findEntry(index, id);
     if (entry) {
-      entriesById.delete(id);
+      changedEntriesById.set(id, undefined);
       removedEntries.push(entry);
     }
   });
 
   const { addedEntries, ingredients } = createEntries(index, savedRecipes);
-  addedEntries.forEach((entry) => entriesById.set(entry.recipe.id, entry));
+  addedEntries.forEach((entry) => changedEntriesById.set(entry.recipe.id, entry));
 
   const change = { ingredients, addedEntries, removedEntries };
   const invertedIndex = updateInvertedIndex(index.invertedIndex, 'ingredients', change);
@@ -121,7 +133,8 @@ export function updateRecipeIndex(
       { addedItems: addedEntries, removedItems: removedEntries },
       compareEntries,
     ),
-    entriesById,
+    initialEntriesById: index.initialEntriesById,
+    changedEntriesById,
     recentRecipes: updateRecentRecipes(index.recentRecipes, addedEntries, removedEntries),
     nextEntryOrdinal: index.nextEntryOrdinal + addedEntries.length,
     ingredients,
