@@ -11,7 +11,7 @@ import { Text } from './text';
 /** The window height below which full-size artwork would push the buttons off the screen. */
 const SHORT_WINDOW_HEIGHT = 700;
 const REGULAR_LAYOUT = { diameter: 168, paddingTop: 40 };
-const SHORT_LAYOUT = { diameter: 96, paddingTop: 0 };
+const SHORT_LAYOUT = { diameter: 96, paddingTop: SPACING.sm };
 
 interface EmptyStateProps {
   artwork: ArtworkName;

@@ -52,6 +52,6 @@ export function RecipeHero({ recipe, height, scrollOffset }: RecipeHeroProps): R
 }
 
 const styles = StyleSheet.create({
-  gradient: { flex: 1, paddingBottom: SPACING.lg },
+  gradient: { flex: 1, paddingBottom: SPACING.xl },
   image: { flex: 1 },
 });
