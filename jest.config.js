@@ -40,6 +40,8 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first screen test of a file also compiles React Native's lazily required modules.
   testTimeout: 120_000,
+  // A worker retains memory from each screen test file, and a large one is too slow to exit.
+  workerIdleMemoryLimit: '700MB',
   projects: [
     {
       displayName: 'node',
