@@ -30,6 +30,7 @@ interface FavoriteRowProps {
   recipe: Recipe;
   favorite: Favorite;
   onRemove: (favorite: Favorite, recipe: Recipe) => void;
+  onStarPress: (favorite: Favorite, recipe: Recipe) => void;
 }
 
 // The list calls renderItem for every row when any favorite changes, so the row is memoized.
@@ -37,6 +38,7 @@ export const FavoriteRow = memo(function FavoriteRow({
   recipe,
   favorite,
   onRemove,
+  onStarPress,
 }: FavoriteRowProps): ReactNode {
   const removeRow = (): void => onRemove(favorite, recipe);
   const swipeableRef = useRef<SwipeableMethods>(null);
@@ -59,7 +61,9 @@ export const FavoriteRow = memo(function FavoriteRow({
         recipe={recipe}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={removeRow}
-        trailingAction={<FavoriteButton recipe={recipe} onToggle={removeRow} />}
+        trailingAction={
+          <FavoriteButton recipe={recipe} onToggle={() => onStarPress(favorite, recipe)} />
+        }
       />
     </Swipeable>
   );

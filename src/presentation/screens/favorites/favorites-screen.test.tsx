@@ -183,3 +183,25 @@ describe('the star', () => {
     },
   );
 });
+
+test('two swipes in quick succession remove both rows', async () => {
+  await renderFavorites();
+
+  await act(async () =>
+    fireEvent(screen.getByRole('button', { name: 'Shikanji' }), 'swipeableWillOpen'),
+  );
+  await swipeRow('Limeade');
+
+  expect(listRecipeNames()).toEqual(['Porch Lemonade']);
+});
+
+test('a double tap on a star removes one row', async () => {
+  await renderFavorites();
+
+  await act(async () =>
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Favorite Shikanji' })),
+  );
+  await toggleCheckbox('Favorite Porch Lemonade');
+
+  expect(listRecipeNames()).toEqual(['Porch Lemonade', 'Limeade']);
+});

@@ -33,14 +33,17 @@ export function FavoritesScreen(): ReactNode {
     setFavorite(app, recipeId, favorite).catch(showSaveError);
   }
 
-  const removeFavorite = useThrottledAction((favorite: Favorite, recipe: Recipe) => {
+  function removeFavorite(favorite: Favorite, recipe: Recipe): void {
     changeFavorite(recipe.id, null);
     showToast({
       title: `Removed ${recipe.name}`,
       // The original addedAt restores the row's position.
       action: { label: 'Undo', onPress: () => changeFavorite(recipe.id, favorite) },
     });
-  });
+  }
+
+  // A swipe is not throttled, because ignoring one would leave its row open.
+  const handleStarPress = useThrottledAction(removeFavorite);
 
   return (
     <Screen>
@@ -55,7 +58,9 @@ export function FavoritesScreen(): ReactNode {
             recipeIndex,
           )}
           keyExtractor={({ recipe }) => recipe.id}
-          renderItem={({ item }) => <FavoriteRow {...item} onRemove={removeFavorite} />}
+          renderItem={({ item }) => (
+            <FavoriteRow {...item} onRemove={removeFavorite} onStarPress={handleStarPress} />
+          )}
           ListEmptyComponent={
             <EmptyState
               artwork="noFavorites"
