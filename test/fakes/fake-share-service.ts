@@ -5,7 +5,6 @@ export class FakeShareService implements ShareService {
   readonly sharedFiles: ExportedFile[] = [];
   readonly sharedTexts: string[] = [];
   readonly savedFiles: ExportedFile[] = [];
-  isDirectoryPickerCanceled = false;
   /** When set, every method rejects with it. */
   error: Error | null = null;
 
@@ -21,9 +20,6 @@ export class FakeShareService implements ShareService {
 
   async saveToDirectory(file: ExportedFile): Promise<boolean> {
     this.throwIfFailing();
-    if (this.isDirectoryPickerCanceled) {
-      return false;
-    }
     this.savedFiles.push(file);
     return true;
   }

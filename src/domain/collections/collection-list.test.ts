@@ -1,12 +1,6 @@
 import { buildCollection, buildPersonalRecipe } from '@test/builders';
 
-import { groupRecipesByCollection, sortCollections } from './collection-list';
-
-test('sorts A-Z, ignoring case and accents', () => {
-  const collections = ['Winter', 'Été', 'brunch'].map((name) => buildCollection({ name }));
-
-  expect(sortCollections(collections).map(({ name }) => name)).toEqual(['brunch', 'Été', 'Winter']);
-});
+import { groupRecipesByCollection } from './collection-list';
 
 test('lists a recipe in each of its collections', () => {
   const brunch = buildCollection({ name: 'Brunch' });

@@ -8,18 +8,13 @@ export interface CollectionWithRecipes {
   recipes: PersonalRecipe[];
 }
 
-/** Returns a copy of `collections`, A-Z. */
-export function sortCollections(collections: readonly Collection[]): Collection[] {
-  return sortByName(collections);
-}
-
 /** Returns `collections` A-Z, each with its members in the order of `recipes`. */
 export function groupRecipesByCollection(
   collections: readonly Collection[],
   recipes: readonly PersonalRecipe[],
 ): CollectionWithRecipes[] {
   const groups = new Map<string, CollectionWithRecipes>(
-    sortCollections(collections).map((collection) => [collection.id, { collection, recipes: [] }]),
+    sortByName(collections).map((collection) => [collection.id, { collection, recipes: [] }]),
   );
   recipes.forEach((recipe) => {
     recipe.collectionIds.forEach((collectionId) => groups.get(collectionId)?.recipes.push(recipe));

@@ -21,3 +21,7 @@ export function matchPantry(
   const { ready, oneAway } = matchEntries(entries, stock);
   return { ready, oneAway, bestPurchase: findBestPurchase(entries, oneAway, stock) };
 }
+
+export function countReadyRecipes(index: RecipeIndex, pantry: Pantry): number {
+  return matchEntries(index.entries, createStock(index, pantry)).ready.length;
+}

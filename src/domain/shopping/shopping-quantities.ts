@@ -47,10 +47,14 @@ export function addQuantity(quantities: readonly Quantity[], addedQuantity: Quan
   return quantities.map((quantity, index) => sums[index] ?? quantity);
 }
 
-/** Counts are stored unrounded, so that two half limes add up to one lime. */
-function roundUpCount({ amount, unit }: Quantity): Quantity {
-  const isCount = unit === 'piece' || unit === 'slice' || unit === 'g';
-  return { amount: isCount ? Math.max(1, Math.ceil(amount - COUNT_TOLERANCE)) : amount, unit };
+function roundUpAmount(amount: number): number {
+  return Math.max(1, Math.ceil(amount - COUNT_TOLERANCE));
+}
+
+/** Counts and weights are stored unrounded, so that two half limes add up to one lime. */
+function roundUpQuantity({ amount, unit }: Quantity): Quantity {
+  const isBoughtWhole = unit === 'piece' || unit === 'slice' || unit === 'g';
+  return { amount: isBoughtWhole ? roundUpAmount(amount) : amount, unit };
 }
 
 /** Returns text such as "90 ml" or "2 + 120 g", which is empty if there are no quantities. */
@@ -59,7 +63,7 @@ export function formatShoppingQuantities(
   unitSystem: UnitSystem,
 ): string {
   return quantities
-    .map((quantity) => formatQuantity(roundUpCount(quantity), unitSystem))
+    .map((quantity) => formatQuantity(roundUpQuantity(quantity), unitSystem))
     .join(' + ');
 }
 
@@ -85,7 +89,7 @@ export function formatShoppingEquivalent(
       (sum, quantity) => sum + convertToPieces(quantity, gramsPerPiece),
       0,
     );
-    const { amount: count } = roundUpCount({ amount: exactCount, unit: 'piece' });
+    const count = roundUpAmount(exactCount);
     return Number.isNaN(count) ? null : `about ${count} ${pieceNames[count === 1 ? 0 : 1]}`;
   }
   const [quantity] = quantities;

@@ -12,7 +12,7 @@ import { createThemedStyles } from '@presentation/theme/theme';
 import { DURATIONS_MS, FLOATING_SHADOW, RADII, SIZES, SPACING } from '@presentation/theme/tokens';
 import { usePageLayout } from '@presentation/theme/use-page-layout';
 
-import type { ToastContent } from './toast';
+import { hideToast, type ToastContent } from './toast';
 
 /** Clears the tab bar and the footer of a screen. */
 const BOTTOM_OFFSET = 84;
@@ -45,7 +45,7 @@ function ToastCard({ title, message, isError = false, action }: ToastContent): R
           // The toast's swipe gesture would otherwise take a tap that moves by 2 points.
           cancelable={false}
           onPress={() => {
-            Toast.hide();
+            hideToast();
             action.onPress();
           }}
           style={styles.action}

@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { togglePantryItem } from '@application/pantry/toggle-pantry-item';
-import { matchPantry } from '@domain/pantry/match-pantry';
+import { countReadyRecipes } from '@domain/pantry/match-pantry';
 import { listStarterIngredients } from '@domain/pantry/pantry-list';
-import { NO_FILTERS } from '@domain/search/recipe-filters';
 import { capitalize } from '@domain/text/capitalize';
 import { formatCount } from '@domain/text/format-count';
 import { Artwork } from '@presentation/components/base/artwork';
@@ -30,7 +29,7 @@ export function PantrySetup({ onShowDrinks, onShowAllIngredients }: PantrySetupP
   const app = useApp();
   const recipeIndex = useAppState((state) => state.recipeIndex);
   const pantry = useAppState((state) => state.pantry);
-  const readyCount = matchPantry(recipeIndex, pantry, NO_FILTERS).ready.length;
+  const readyCount = countReadyRecipes(recipeIndex, pantry);
   return (
     <>
       <PageScrollView>

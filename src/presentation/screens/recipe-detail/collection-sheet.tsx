@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
 import { setCollectionMembership } from '@application/collections/collection-workflows';
-import { sortCollections } from '@domain/collections/collection-list';
 import type { PersonalRecipe } from '@domain/recipes/recipe';
+import { sortByName } from '@domain/text/sort-by-name';
 import { Button } from '@presentation/components/base/button';
 import { CardList } from '@presentation/components/base/card';
 import { CheckboxRow } from '@presentation/components/base/checkbox-row';
@@ -37,7 +37,7 @@ export function CollectionSheet({ recipe, onClose }: CollectionSheetProps): Reac
           </Text>
         ) : (
           <CardList>
-            {sortCollections(collections).map(({ id, name }) => {
+            {sortByName(collections).map(({ id, name }) => {
               const isMember = recipe.collectionIds.includes(id);
               return (
                 <CheckboxRow

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
-import { sortCollections } from '@domain/collections/collection-list';
 import type { PersonalRecipe } from '@domain/recipes/recipe';
+import { sortByName } from '@domain/text/sort-by-name';
 import { Card } from '@presentation/components/base/card';
 import { MenuRow } from '@presentation/components/base/menu-row';
 import { useAppState } from '@presentation/hooks/use-app';
@@ -11,7 +11,7 @@ import { CollectionSheet } from './collection-sheet';
 export function CollectionsCard({ recipe }: { recipe: PersonalRecipe }): ReactNode {
   const collections = useAppState((state) => state.collections);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const collectionNames = sortCollections(collections)
+  const collectionNames = sortByName(collections)
     .filter(({ id }) => recipe.collectionIds.includes(id))
     .map(({ name }) => name);
   return (

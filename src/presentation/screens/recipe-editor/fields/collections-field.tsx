@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
-import { sortCollections } from '@domain/collections/collection-list';
+import { sortByName } from '@domain/text/sort-by-name';
 import { setMembership } from '@domain/user-data/set-membership';
 import { CheckboxChip, Chip } from '@presentation/components/base/chip';
 import { ChipGroup } from '@presentation/components/base/chip-group';
@@ -22,7 +22,7 @@ export function CollectionsField(): ReactNode {
   return (
     <Field label="Collections">
       <ChipGroup>
-        {sortCollections(collections).map(({ id, name }) => {
+        {sortByName(collections).map(({ id, name }) => {
           const isMember = collectionIds.includes(id);
           return (
             <CheckboxChip
